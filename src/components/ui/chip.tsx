@@ -1,0 +1,52 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+
+import { playSelectionHaptic } from './haptics';
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected = false,
+  isDisabled,
+  accessibilityLabel = label,
+  className,
+}: ChipProps) {
+  const color = isSelected ? 'ground' : 'ink';
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+      className={clsx(
+        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border-keyline px-3 active:opacity-60',
+        isSelected ? 'border-ink bg-ink' : 'border-outline bg-card',
+        isDisabled && 'opacity-40',
+        className,
+      )}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="smallStrong" color={color} className="shrink">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,58 @@
+import { clamp } from 'es-toolkit';
+import { View } from 'react-native';
+
+import { playSelectionHaptic } from './haptics';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  /** `value` as the rider reads it. */
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+  isDisabled?: boolean;
+}
+
+export function Stepper({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  onChange,
+  isDisabled = false,
+}: StepperProps) {
+  const changeValueBy = (difference: number) => {
+    playSelectionHaptic();
+    onChange(clamp(value + difference, min, max));
+  };
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text variant="bodyStrong" className="flex-1">
+        {label}
+      </Text>
+      <IconButton
+        isOutlined
+        icon="remove"
+        label={`Decrease ${label}`}
+        isDisabled={isDisabled || value <= min}
+        onPress={() => changeValueBy(-step)}
+      />
+      <Text variant="subheading" aria-live="polite" className="min-w-[88px] text-center">
+        {valueText}
+      </Text>
+      <IconButton
+        isOutlined
+        icon="add"
+        label={`Increase ${label}`}
+        isDisabled={isDisabled || value >= max}
+        onPress={() => changeValueBy(step)}
+      />
+    </View>
+  );
+}
