@@ -1,0 +1,9 @@
+import type { Units } from './units';
+
+/** The phone's regional settings. */
+export interface Region {
+  units: Units;
+  /** IANA name. */
+  timeZone: string;
+  uses24HourClock: boolean;
+}

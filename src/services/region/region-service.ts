@@ -1,0 +1,5 @@
+import type { Region } from '@/domain/units/region';
+
+export interface RegionService {
+  getRegion: () => Region;
+}
