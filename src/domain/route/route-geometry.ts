@@ -10,16 +10,20 @@ export interface TrackPoint extends Position {
   time: number | null;
 }
 
-export interface RoutePoint extends Position {
-  /** Null at every point of a route without elevation, and at none otherwise. */
-  elevationM: number | null;
+export interface MeasuredPosition extends Position {
   /** Distance from the start, measured along the track before simplification. */
   distanceM: number;
+}
+
+export interface RoutePoint extends MeasuredPosition {
+  /** Null at every point of a route without elevation, and at none otherwise. */
+  elevationM: number | null;
 }
 
 export type RouteShape = 'oneway' | 'outback' | 'loop';
 
 export interface RouteGeometry {
+  /** At least two, in strictly ascending order of `distanceM`. */
   points: RoutePoint[];
   distanceM: number;
   ascentM: number | null;
