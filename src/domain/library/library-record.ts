@@ -1,26 +1,30 @@
+import { z } from 'zod';
+
 export const RECORD_SOURCES = ['file', 'activity', 'planner'] as const;
 export type RecordSource = (typeof RECORD_SOURCES)[number];
 export type PlatformSource = Exclude<RecordSource, 'file'>;
 
-/** Points at a file that is never rewritten: new content gets a new `fileId`. */
-export interface TrackFile {
-  fileId: string;
-  /** The record's `expiresAt` when the track was saved. A sync renews the record, not its track. */
-  expiresAt: number | null;
-}
-
 /** The fields that routes and rides share. */
-export interface LibraryRecord {
-  id: string;
-  name: string;
-  source: RecordSource;
-  externalId: string | null;
+export const libraryRecordSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  source: z.enum(RECORD_SOURCES),
+  externalId: z.string().nullable(),
   /** When the platform last changed the record. */
-  externalUpdatedAt: number | null;
-  expiresAt: number | null;
+  externalUpdatedAt: z.number().nullable(),
+  expiresAt: z.number().nullable(),
   /** Null for a platform record whose track is not downloaded. */
-  track: TrackFile | null;
-}
+  track: z
+    .object({
+      /** A file is never rewritten: new content gets a new id. */
+      fileId: z.string(),
+      /** The record's `expiresAt` when the track was saved. A sync renews only the record. */
+      expiresAt: z.number().nullable(),
+    })
+    .nullable(),
+});
+
+export type LibraryRecord = z.infer<typeof libraryRecordSchema>;
 
 /** The fields that every entry of a platform's route or ride list has. */
 export interface PlatformSummary extends Pick<
