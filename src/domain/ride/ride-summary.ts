@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Recording } from './recording';
-import { createTrackSignature, trackSignatureSchema } from './track-signature';
+import { createTrackSignature } from './track-signature';
 
 /** What a list needs to know about a ride without reading its recording. */
 export const rideSummarySchema = z.object({
@@ -9,7 +9,7 @@ export const rideSummarySchema = z.object({
   distanceM: z.number(),
   elapsedTimeS: z.number(),
   movingTimeS: z.number(),
-  signature: trackSignatureSchema,
+  signature: z.string(),
 });
 
 export type RideSummary = z.infer<typeof rideSummarySchema>;

@@ -1,27 +1,27 @@
-import polyline from '@mapbox/polyline';
-import { z } from 'zod';
+import { range, uniq } from 'es-toolkit';
 
+import { encodeOutline } from '../library/outline';
+import { computeDistanceM } from '../route/geodesy';
+import { findEdgeAtDistance } from '../route/point-at-distance';
 import type { Position } from '../route/route-geometry';
 
 const CHECKPOINT_COUNT = 20;
-/** Four decimal places of a degree are about 11 m. */
-const COORDINATE_PRECISION = 4;
 
-/** A few of a track's points in travel order, as an encoded polyline of about 100 characters. */
-export const trackSignatureSchema = z.string();
+/**
+ * Evenly spaced checkpoints of a track in travel order, encoded in about 150 characters. They are
+ * vertices of `line`, because those stay on the road however much the line was simplified.
+ */
+export function createTrackSignature(line: readonly Position[]): string {
+  if (line.length === 0) return '';
 
-export type TrackSignature = z.infer<typeof trackSignatureSchema>;
-
-/** Takes vertices of `line`, because those stay on the road however much the line was simplified. */
-export function createTrackSignature(line: Position[]): TrackSignature {
-  const stride = Math.ceil(line.length / CHECKPOINT_COUNT);
-  const checkpoints = line.filter((_, index) => index % stride === Math.floor(stride / 2));
-  return polyline.encode(
-    checkpoints.map(({ lat, lon }) => [lat, lon]),
-    COORDINATE_PRECISION,
-  );
-}
-
-export function decodeCheckpoints(signature: TrackSignature): Position[] {
-  return polyline.decode(signature, COORDINATE_PRECISION).map(([lat, lon]) => ({ lat, lon }));
+  let lengthM = 0;
+  const vertices = line.map((position, index) => {
+    lengthM += computeDistanceM(line[index - 1] ?? position, position);
+    return { position, distanceM: lengthM };
+  });
+  const checkpoints = range(CHECKPOINT_COUNT).map((index) => {
+    const edge = findEdgeAtDistance(vertices, (lengthM * (index + 0.5)) / CHECKPOINT_COUNT);
+    return (edge.fraction < 0.5 ? edge.start : edge.end).position;
+  });
+  return encodeOutline(uniq(checkpoints));
 }

@@ -1,0 +1,41 @@
+import type { IncrementalTask } from '../incremental-task';
+import { computeDistanceM } from '../route/geodesy';
+import type { MeasuredPosition, TrackPoint } from '../route/route-geometry';
+
+/** Stop detection needs no finer resolution, and its cost grows with the points per second. */
+const MIN_INTERVAL_S = 0.5;
+/** A longer interval is a device clock that was corrected, not a stop. */
+const MAX_INTERVAL_S = 24 * 3600;
+const POINTS_PER_STEP = 2000;
+
+export interface TimedPoint extends MeasuredPosition {
+  elevationM: number | null;
+  /** Time since the first point, strictly ascending. */
+  elapsedTimeS: number;
+}
+
+/** The points that have a time. An interval that runs backwards or exceeds a day counts as 0 s. */
+export function* listTimedPoints(points: readonly TrackPoint[]): IncrementalTask<TimedPoint[]> {
+  const timedPoints: TimedPoint[] = [];
+  let previous: TimedPoint | undefined;
+  let previousTime: number | undefined;
+  let elapsedMilliseconds = 0;
+  let visitedCount = 0;
+
+  for (const point of points) {
+    if (++visitedCount % POINTS_PER_STEP === 0) yield;
+    const { lat, lon, elevationM, time } = point;
+    if (time === null) continue;
+
+    const interval = time - (previousTime ?? time);
+    previousTime = time;
+    if (interval > 0 && interval <= MAX_INTERVAL_S * 1000) elapsedMilliseconds += interval;
+    const elapsedTimeS = elapsedMilliseconds / 1000;
+    if (previous && elapsedTimeS - previous.elapsedTimeS < MIN_INTERVAL_S) continue;
+
+    const distanceM = previous ? previous.distanceM + computeDistanceM(previous, point) : 0;
+    previous = { lat, lon, elevationM, distanceM, elapsedTimeS };
+    timedPoints.push(previous);
+  }
+  return timedPoints;
+}
