@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { z } from 'zod';
 
+import { createChangeEmitter } from './change-emitter';
 import type { KeyValueStore } from './key-value-store';
 import { deserializeData, serializeData } from './stored-format';
 
@@ -9,6 +10,9 @@ export interface StoredValue<Value> {
   readValue: () => Promise<Value>;
   /** Updates run one at a time, so each sees the result of the one before. Returns the new value. */
   updateValue: (update: (current: Value) => Value) => Promise<Value>;
+  deleteValue: () => Promise<void>;
+  /** Calls `listener` after each update or deletion. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
 }
 
 interface StoredValueOptions<Value> {
@@ -26,6 +30,7 @@ export function createStoredValue<Value>({
   defaultValue,
 }: StoredValueOptions<Value>): StoredValue<Value> {
   const runExclusively = pLimit(1);
+  const { subscribe, emitChange } = createChangeEmitter();
 
   async function readValue() {
     const [text = null] = await keyValueStore.readValues([key]);
@@ -33,12 +38,19 @@ export function createStoredValue<Value>({
   }
 
   return {
+    subscribe,
     readValue,
     updateValue: (update) =>
       runExclusively(async () => {
-        const value = update(await readValue());
+        const value = schema.parse(update(await readValue()));
         await keyValueStore.writeEntries([[key, serializeData(value)]]);
+        emitChange();
         return value;
+      }),
+    deleteValue: () =>
+      runExclusively(async () => {
+        await keyValueStore.deleteKeys([key]);
+        emitChange();
       }),
   };
 }

@@ -3,11 +3,8 @@ import type { Route } from '@/domain/library/route';
 import type { Recording } from '@/domain/ride/recording';
 import type { RouteGeometry } from '@/domain/route/route-geometry';
 
-/**
- * Fetches the track of a platform record that was never downloaded, has expired or was evicted.
- * Null means that the platform no longer has it.
- */
+/** Fetches the track of a platform record that was never downloaded, has expired or was evicted. */
 export interface TrackDownloader {
-  downloadRouteGeometry: (route: Route) => Promise<RouteGeometry | null>;
-  downloadRecording: (ride: Ride) => Promise<Recording | null>;
+  downloadRouteGeometry: (route: Route) => Promise<RouteGeometry>;
+  downloadRecording: (ride: Ride) => Promise<Recording>;
 }

@@ -1,0 +1,19 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { Route } from './route';
+import { isForecastStale } from '../forecast/forecast-age';
+
+/** The server can answer with a forecast that is already stale; asking again at once would loop. */
+const MIN_REFRESH_INTERVAL_MILLISECONDS = 30 * millisecondsInMinute;
+
+export function isForecastRefreshDue(
+  { track, forecast }: Pick<Route, 'track' | 'forecast'>,
+  now: number,
+): boolean {
+  if (!track) return false;
+  if (!forecast) return true;
+  return (
+    isForecastStale(forecast.fetchedAt, now) &&
+    now - forecast.receivedAt >= MIN_REFRESH_INTERVAL_MILLISECONDS
+  );
+}

@@ -1,0 +1,62 @@
+import pLimit from 'p-limit';
+
+import { listForecastLocations } from '@/domain/forecast/forecast-locations';
+import type { IncrementalTask } from '@/domain/incremental-task';
+import type { Route } from '@/domain/library/route';
+import type { Position, RouteGeometry } from '@/domain/route/route-geometry';
+import { splitIntoSegments } from '@/domain/route/segments';
+
+import type { ForecastClient } from './forecast-client';
+import { runInSlices, type TaskPriority } from '../scheduling/run-in-slices';
+import { createSingleFlight } from '../scheduling/single-flight';
+import type { Storage } from '../storage/storage';
+
+const MAX_CONCURRENT_LOW_PRIORITY_FETCHES = 3;
+
+interface RefreshOptions {
+  /** A `high` refresh starts at once; `low` ones are queued. */
+  priority: TaskPriority;
+  /** Skips a refresh that is still queued. One that has started is completed and saved. */
+  signal?: AbortSignal;
+}
+
+export interface ForecastRefresher {
+  /** Replaces the forecast of `route`, unless it has been replaced since `route` was read. */
+  refreshForecast: (route: Route, options: RefreshOptions) => Promise<void>;
+}
+
+function* listLocations(geometry: RouteGeometry): IncrementalTask<Position[]> {
+  const segments = splitIntoSegments(geometry);
+  yield;
+  return listForecastLocations(segments);
+}
+
+export function createForecastRefresher(
+  storage: Storage,
+  forecastClient: ForecastClient,
+): ForecastRefresher {
+  const enqueue = pLimit(MAX_CONCURRENT_LOW_PRIORITY_FETCHES);
+  const runOncePerRoute = createSingleFlight<undefined>();
+
+  async function fetchAndSave(
+    { id, forecast: previous }: Route,
+    priority: TaskPriority,
+  ): Promise<undefined> {
+    const route = await storage.routes.getRecord(id);
+    if (!route || route.forecast?.fileId !== previous?.fileId) return;
+    const geometry = await storage.routes.readTrack(id);
+    if (!geometry) return;
+    const locations = await runInSlices(listLocations(geometry), { priority });
+    const forecast = await forecastClient.fetchForecast(locations, priority);
+    await storage.forecasts.saveForecast(route, forecast, priority);
+  }
+
+  return {
+    refreshForecast: (route, { priority, signal }) => {
+      const refresh = async () => {
+        if (!signal?.aborted) await runOncePerRoute(route.id, () => fetchAndSave(route, priority));
+      };
+      return priority === 'high' ? refresh() : enqueue(refresh);
+    },
+  };
+}
