@@ -1,0 +1,65 @@
+import { sortBy, uniq, windowed } from 'es-toolkit';
+
+import { assignLocations } from '../forecast/assign-locations';
+import { computeTempCorrectionC } from '../forecast/temperature-correction';
+import type { IncrementalTask } from '../incremental-task';
+import { RADIANS_PER_DEGREE } from '../route/geodesy';
+import { reverseRouteGeometry } from '../route/route-direction';
+import type { Segment } from '../route/route-geometry';
+import { splitIntoSegments } from '../route/segments';
+import { computeSpeedMs, createPaceModel, createPowerBalance, type PaceModel } from './pace-model';
+import { findBoundarySegmentIndex, getTurnDistanceM, prepareStops } from './prepare-stops';
+import type { PassageInputs, PreparedRoute, PreparedSegment, RouteSection } from './prepared-route';
+
+function prepareSegment(
+  segment: Segment,
+  model: PaceModel,
+  forecastElevationM: number | null = null,
+  replayDurationS: number | null = null,
+): PreparedSegment {
+  const bearing = segment.bearingDeg * RADIANS_PER_DEGREE;
+  return {
+    segment,
+    headingNorth: Math.cos(bearing),
+    headingEast: Math.sin(bearing),
+    balance: createPowerBalance(model, segment.grade),
+    stillAirSpeedMs: computeSpeedMs(model, segment.grade, 0),
+    replayDurationS,
+    tempCorrectionC: computeTempCorrectionC(forecastElevationM, segment.elevationM),
+  };
+}
+
+export function* prepareRoute(inputs: PassageInputs): IncrementalTask<PreparedRoute> {
+  const { isReversed, replayPace } = inputs;
+  const savedSegments = splitIntoSegments(inputs.geometry);
+  yield;
+  const geometry = isReversed ? reverseRouteGeometry(inputs.geometry) : inputs.geometry;
+  const segments = isReversed ? splitIntoSegments(geometry) : savedSegments;
+  yield;
+  const assignments = assignLocations(savedSegments, inputs.forecast, isReversed);
+  const stops = prepareStops(geometry, inputs);
+  const model = createPaceModel(inputs.profile);
+  const boundaries = sortBy([...assignments, ...stops], ['segmentIndex']).map(
+    ({ segmentIndex }) => segmentIndex,
+  );
+
+  const sections: RouteSection[] = [];
+  for (const [startIndex = 0, endIndex] of windowed(uniq([...boundaries, segments.length]), 2)) {
+    yield;
+    const forecast = assignments.findLast((entry) => entry.segmentIndex <= startIndex)?.forecast;
+    const durationsS = replayPace?.segmentDurationsS.slice(startIndex, endIndex);
+    sections.push({
+      stops: stops.filter(({ segmentIndex }) => segmentIndex === startIndex),
+      forecast: forecast ?? null,
+      segments: segments
+        .slice(startIndex, endIndex)
+        .map((segment, index) =>
+          prepareSegment(segment, model, forecast?.elevationM, durationsS?.[index]),
+        ),
+    });
+  }
+
+  const turnSegmentIndex = findBoundarySegmentIndex(geometry, getTurnDistanceM(geometry));
+  const pacing = replayPace ? 'replay' : 'physics';
+  return { geometry, segments, turnSegmentIndex, isReversed, pacing, sections };
+}

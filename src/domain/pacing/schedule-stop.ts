@@ -1,0 +1,39 @@
+import { millisecondsInSecond, minutesInDay, minutesInHour } from 'date-fns/constants';
+
+import { getInstant, getLocalTime } from '../schedule/local-time';
+import type { PassageStop } from './passage-plan';
+import type { PreparedStop } from './prepared-route';
+
+// A longer wait than a working day or a night's sleep means that the rider has arrived late.
+const MAX_SAME_DAY_WAIT_MINUTES = 18 * minutesInHour;
+const MAX_OVERNIGHT_WAIT_MINUTES = 14 * minutesInHour;
+
+/** When the clock next shows `minuteOfDay`, or null if that time counts as already passed. */
+function findClockTime(arrivalAt: number, minuteOfDay: number, timeZone: string): number | null {
+  const arrival = getLocalTime(arrivalAt, timeZone);
+  const isOvernight = minuteOfDay < arrival.minuteOfDay;
+  const waitMinutes = (minuteOfDay - arrival.minuteOfDay + minutesInDay) % minutesInDay;
+  const maxWaitMinutes = isOvernight ? MAX_OVERNIGHT_WAIT_MINUTES : MAX_SAME_DAY_WAIT_MINUTES;
+  if (waitMinutes > maxWaitMinutes) return null;
+
+  const epochDay = isOvernight ? arrival.epochDay + 1 : arrival.epochDay;
+  return Math.max(arrivalAt, getInstant({ epochDay, minuteOfDay }, timeZone));
+}
+
+export function scheduleStop(stop: PreparedStop, arrivalAt: number, timeZone: string): PassageStop {
+  const { atM, segmentIndex, plannedStopId, departure } = stop;
+  const plannedDepartureAt =
+    departure.kind === 'duration'
+      ? arrivalAt + departure.durationS * millisecondsInSecond
+      : findClockTime(arrivalAt, departure.minuteOfDay, timeZone);
+  const departureAt = plannedDepartureAt ?? arrivalAt;
+  return {
+    atM,
+    segmentIndex,
+    plannedStopId,
+    arrivalAt,
+    departureAt,
+    durationS: (departureAt - arrivalAt) / millisecondsInSecond,
+    isDepartureMissed: plannedDepartureAt === null,
+  };
+}

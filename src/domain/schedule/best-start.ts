@@ -1,0 +1,88 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { groupBy } from 'es-toolkit';
+
+import type { StartSummary } from '../verdict/verdict';
+import { getLocalTime } from './local-time';
+import { isWithinRidingHours, type RidingHours } from './riding-hours';
+
+const CHIP_HORIZON_MILLISECONDS = 48 * millisecondsInHour;
+
+export interface ScoredRoute {
+  distanceM: number;
+  timeZone: string;
+  summaries: StartSummary[];
+}
+
+export interface StartCriteria {
+  now: number;
+  ridingHours: RidingHours;
+}
+
+export type BestRide<Route extends ScoredRoute> =
+  | { kind: 'found'; route: Route; summary: StartSummary }
+  | { kind: 'all-flagged' | 'outside-riding-hours' | 'no-forecast' };
+
+function compareQuality(first: StartSummary, second: StartSummary): number {
+  return (
+    Math.sign(first.flags.length) - Math.sign(second.flags.length) ||
+    Number(first.isDepartureMissed) - Number(second.isDepartureMissed) ||
+    Math.sign(first.cappedConditions.length) - Math.sign(second.cappedConditions.length) ||
+    second.score - first.score
+  );
+}
+
+/** Best first: unflagged, on time for its stops, uncapped, higher score, earlier. */
+export function compareStarts(first: StartSummary, second: StartSummary): number {
+  return compareQuality(first, second) || first.startAt - second.startAt;
+}
+
+function listEligibleStarts(route: ScoredRoute, { now, ridingHours }: StartCriteria) {
+  return route.summaries.filter(
+    (summary) =>
+      summary.startAt >= now && isWithinRidingHours(summary, ridingHours, route.timeZone),
+  );
+}
+
+/** The best start of each calendar day in the next 48 hours, in time order. */
+export function selectChips(route: ScoredRoute, criteria: StartCriteria): StartSummary[] {
+  const summaries = route.summaries.filter(
+    ({ startAt }) => startAt <= criteria.now + CHIP_HORIZON_MILLISECONDS,
+  );
+  const summariesByDay = groupBy(
+    listEligibleStarts({ ...route, summaries }, criteria),
+    ({ startAt }) => getLocalTime(startAt, route.timeZone).epochDay,
+  );
+  return Object.values(summariesByDay).flatMap((daySummaries) => findBest(daySummaries) ?? []);
+}
+
+function findBest(summaries: StartSummary[]): StartSummary | null {
+  let best: StartSummary | null = null;
+  for (const summary of summaries) {
+    if (!best || compareStarts(summary, best) < 0) best = summary;
+  }
+  return best;
+}
+
+export function selectBestRide<Route extends ScoredRoute>(
+  routes: Route[],
+  criteria: StartCriteria,
+): BestRide<Route> {
+  const [best] = routes
+    .flatMap((route) => {
+      const summary = findBest(listEligibleStarts(route, criteria));
+      return summary ? { route, summary } : [];
+    })
+    .sort(
+      (first, second) =>
+        compareQuality(first.summary, second.summary) ||
+        second.route.distanceM - first.route.distanceM ||
+        first.summary.startAt - second.summary.startAt,
+    );
+  if (best)
+    return best.summary.flags.length > 0 ? { kind: 'all-flagged' } : { kind: 'found', ...best };
+
+  const hasFutureStart = routes.some(({ summaries }) =>
+    summaries.some(({ startAt }) => startAt >= criteria.now),
+  );
+  return { kind: hasFutureStart ? 'outside-riding-hours' : 'no-forecast' };
+}

@@ -1,0 +1,1 @@
+export const KMH_PER_MS = 3.6;

@@ -1,0 +1,28 @@
+import { sumBy } from 'es-toolkit';
+
+import { classifyWind } from '../forecast/wind';
+import type { SegmentConditions } from '../pacing/segment-conditions';
+import type { HalfWind } from './verdict';
+
+const CALM_WIND_MS = 2;
+/** A road that heads every way equally has 2/π (0.64) of the wind from the side. */
+const MIN_CROSSWIND_SHARE = 0.8;
+
+function classifyHalf(wind: Omit<HalfWind, 'kind'>): HalfWind['kind'] {
+  const windClass = classifyWind(wind.tailwindMs);
+  if (windClass !== 'neutral') return windClass;
+  if (wind.windMs < CALM_WIND_MS) return 'calm';
+  return wind.crosswindMs >= MIN_CROSSWIND_SHARE * wind.windMs ? 'crosswind' : 'mixed';
+}
+
+export function measureHalfWind(conditions: SegmentConditions[]): HalfWind {
+  const distanceM = sumBy(conditions, ({ segment }) => segment.lengthM);
+  const computeMean = (getValue: (entry: SegmentConditions) => number) =>
+    sumBy(conditions, (entry) => getValue(entry) * entry.segment.lengthM) / distanceM;
+  const wind = {
+    tailwindMs: computeMean(({ tailwindMs }) => tailwindMs),
+    crosswindMs: computeMean(({ crosswindMs }) => Math.abs(crosswindMs)),
+    windMs: computeMean(({ windMs }) => windMs),
+  };
+  return { kind: classifyHalf(wind), ...wind };
+}
