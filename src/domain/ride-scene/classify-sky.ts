@@ -1,0 +1,22 @@
+import type { Verdict } from '../verdict/verdict';
+
+export type Sky = 'clear' | 'cloud' | 'heat' | 'frost' | 'rain' | 'storm' | 'night';
+
+const MIN_HEAT_APPARENT_C = 30;
+/** The forecast has no cloud cover, so a chance of showers stands for it. */
+const MIN_CLOUD_PRECIP_PROB = 25;
+
+export function isMostlyDark({ figures, movingTimeS }: Verdict): boolean {
+  return figures.darkTimeS > movingTimeS / 2;
+}
+
+/** The one condition that characterises a ride, most severe first. */
+export function classifySky(verdict: Verdict): Sky {
+  const flagKinds = new Set(verdict.flags.map(({ kind }) => kind));
+  if (flagKinds.has('thunder')) return 'storm';
+  if (verdict.rainExtent) return 'rain';
+  if (isMostlyDark(verdict)) return 'night';
+  if (flagKinds.has('freeze')) return 'frost';
+  if (verdict.figures.maxApparentC >= MIN_HEAT_APPARENT_C) return 'heat';
+  return (verdict.figures.maxPrecipProb ?? 0) >= MIN_CLOUD_PRECIP_PROB ? 'cloud' : 'clear';
+}
