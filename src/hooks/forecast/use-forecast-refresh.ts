@@ -39,6 +39,7 @@ export function useForecastRefresh(
       enabled: isOnline && isForecastRefreshDue(route, now),
       staleTime: 0,
       gcTime: 0,
+      retryOnMount: false,
       refetchInterval: RETRY_INTERVAL_MILLISECONDS,
     });
   const queries = useQueries({ queries: routes.filter(({ track }) => track).map(getQueryOptions) });

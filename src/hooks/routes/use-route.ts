@@ -11,7 +11,7 @@ export function useRoute(routeId: string) {
   const { storage } = useServices();
   const now = useNow();
   return useQuery({
-    queryKey: [...ROUTES_QUERY_KEY, routeId],
+    queryKey: [...ROUTES_QUERY_KEY, 'by-id', routeId],
     queryFn: () => storage.routes.getRecord(routeId),
     select: (route) => (route && !isExpired(route, now) ? route : null),
   });

@@ -16,6 +16,7 @@ function useTrackDownload(
     queryFn: record?.track === null ? () => loadTrack(record.id).then(() => null) : skipToken,
     staleTime: 0,
     gcTime: 0,
+    retryOnMount: false,
     refetchOnReconnect: true,
   });
 }
