@@ -1,0 +1,34 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { z } from 'zod';
+
+import { ApiError } from './api-error.ts';
+import { MAX_BODY_BYTES } from './request-body.ts';
+
+/** Express and its body parser mark an error that the client caused with a 4xx status. */
+const clientErrorSchema = z.object({ status: z.number().min(400).max(499) });
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const status = clientErrorSchema.safeParse(error).data?.status;
+  if (status === 413) {
+    const message = `The request body exceeds the limit of ${MAX_BODY_BYTES} bytes.`;
+    return new ApiError(status, 'body_too_large', message);
+  }
+  if (status !== undefined) {
+    return new ApiError(status, 'invalid_request', 'The request URL or JSON body is malformed.');
+  }
+  return new ApiError(500, 'internal_error', 'Internal server error.', { cause: error });
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express identifies an error handler by its four parameters.
+  return (thrownError: unknown, _request, response, _next) => {
+    // Express's default handler would print the unfiltered error, so it is never called.
+    if (response.headersSent) return;
+    const error = toApiError(thrownError);
+    if (error.status >= 500) logger.error({ error }, 'Request failed.');
+    if (error.retryAfterS !== undefined) response.set('Retry-After', String(error.retryAfterS));
+    response.status(error.status).json({ error: { code: error.code, message: error.message } });
+  };
+}
