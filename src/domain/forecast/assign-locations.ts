@@ -1,9 +1,9 @@
 import { keyBy, sumBy } from 'es-toolkit';
 
-import type { Segment } from '../route/route-geometry';
-import { SEGMENT_LENGTH_M } from '../route/segments';
 import { getLocationKey, listSamplePoints } from './forecast-locations';
 import type { LocationForecast, RouteForecast } from './route-forecast';
+import type { Segment } from '../route/route-geometry';
+import { SEGMENT_LENGTH_M } from '../route/segments';
 
 /** The segments from `segmentIndex` up to that of the next assignment read `forecast`. */
 interface LocationAssignment {

@@ -1,5 +1,5 @@
-import type { Position } from '../route/route-geometry';
 import { HOURLY_VARIABLES, type HourlySample, type LocationForecast } from './route-forecast';
+import type { Position } from '../route/route-geometry';
 
 interface FetchedSamples {
   fetchedAt: number;

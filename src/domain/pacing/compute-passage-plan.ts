@@ -1,13 +1,13 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 
-import { readDaylight } from '../forecast/read-daylight';
-import { readWeather, type Weather } from '../forecast/read-weather';
-import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import { solveSpeedMs } from './pace-model';
 import type { PassagePlan, PassageStop, SegmentPassage, WeatherSpan } from './passage-plan';
 import type { PreparedRoute, PreparedSegment } from './prepared-route';
 import { scheduleStop } from './schedule-stop';
+import { readDaylight } from '../forecast/read-daylight';
+import { readWeather, type Weather } from '../forecast/read-weather';
+import { RADIANS_PER_DEGREE } from '../route/geodesy';
 
 /** Roughly the part of a tailwind that becomes speed. It only gives the solver its first guess. */
 const TAILWIND_GAIN = 0.6;

@@ -1,5 +1,5 @@
-import { KMH_PER_MS } from '../units/speed';
 import type { RiderProfile, RidingPosition } from './rider-profile';
+import { KMH_PER_MS } from '../units/speed';
 
 const DRAG_AREA_M2: Record<RidingPosition, number> = {
   upright: 0.55,

@@ -1,5 +1,5 @@
-import type { WeatherReading } from '../forecast/read-weather';
 import type { PreparedSegment, PreparedStop } from './prepared-route';
+import type { WeatherReading } from '../forecast/read-weather';
 
 export interface SegmentPassage {
   prepared: PreparedSegment;

@@ -1,15 +1,15 @@
 import { sortBy, uniq, windowed } from 'es-toolkit';
 
+import { computeSpeedMs, createPaceModel, createPowerBalance, type PaceModel } from './pace-model';
+import { findBoundarySegmentIndex, getTurnDistanceM, prepareStops } from './prepare-stops';
 import { assignLocations } from '../forecast/assign-locations';
 import { computeTempCorrectionC } from '../forecast/temperature-correction';
 import type { IncrementalTask } from '../incremental-task';
+import type { PassageInputs, PreparedRoute, PreparedSegment, RouteSection } from './prepared-route';
 import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import { reverseRouteGeometry } from '../route/route-direction';
 import type { Segment } from '../route/route-geometry';
 import { splitIntoSegments } from '../route/segments';
-import { computeSpeedMs, createPaceModel, createPowerBalance, type PaceModel } from './pace-model';
-import { findBoundarySegmentIndex, getTurnDistanceM, prepareStops } from './prepare-stops';
-import type { PassageInputs, PreparedRoute, PreparedSegment, RouteSection } from './prepared-route';
 
 function prepareSegment(
   segment: Segment,

@@ -1,9 +1,9 @@
 import { clamp } from 'es-toolkit';
 
-import type { RouteGeometry } from '../route/route-geometry';
-import { SEGMENT_LENGTH_M } from '../route/segments';
 import type { PlannedStop } from './planned-stop';
 import type { PassageInputs, PreparedStop } from './prepared-route';
+import type { RouteGeometry } from '../route/route-geometry';
+import { SEGMENT_LENGTH_M } from '../route/segments';
 
 export function getTurnDistanceM({ points, turnIndex }: RouteGeometry): number {
   return points[turnIndex]?.distanceM ?? 0;

@@ -1,9 +1,9 @@
-import type { LocationForecast, RouteForecast } from '../forecast/route-forecast';
-import type { ReplayPace } from '../ride/replay-pace';
-import type { RouteGeometry, Segment } from '../route/route-geometry';
 import type { PowerBalance } from './pace-model';
 import type { PlannedStop } from './planned-stop';
 import type { RiderProfile } from './rider-profile';
+import type { LocationForecast, RouteForecast } from '../forecast/route-forecast';
+import type { ReplayPace } from '../ride/replay-pace';
+import type { RouteGeometry, Segment } from '../route/route-geometry';
 
 /** Everything that a passage plan depends on, except its start. */
 export interface PassageInputs {

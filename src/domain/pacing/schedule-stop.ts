@@ -1,8 +1,8 @@
 import { millisecondsInSecond, minutesInDay, minutesInHour } from 'date-fns/constants';
 
-import { getInstant, getLocalTime } from '../schedule/local-time';
 import type { PassageStop } from './passage-plan';
 import type { PreparedStop } from './prepared-route';
+import { getInstant, getLocalTime } from '../schedule/local-time';
 
 // A longer wait than a working day or a night's sleep means that the rider has arrived late.
 const MAX_SAME_DAY_WAIT_MINUTES = 18 * minutesInHour;

@@ -1,8 +1,8 @@
+import type { PassagePlan, SegmentPassage, WeatherSpan } from './passage-plan';
 import type { ValueRange, Weather } from '../forecast/read-weather';
 import { RIDER_HEIGHT_FACTOR } from '../forecast/wind';
 import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import type { Segment } from '../route/route-geometry';
-import type { PassagePlan, SegmentPassage, WeatherSpan } from './passage-plan';
 
 /** What the rider meets on one segment. Temperatures are those at the segment's elevation. */
 export interface SegmentConditions extends Weather {

@@ -1,9 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { groupBy } from 'es-toolkit';
 
-import type { StartSummary } from '../verdict/verdict';
 import { getLocalTime } from './local-time';
 import { isWithinRidingHours, type RidingHours } from './riding-hours';
+import type { StartSummary } from '../verdict/verdict';
 
 const CHIP_HORIZON_MILLISECONDS = 48 * millisecondsInHour;
 

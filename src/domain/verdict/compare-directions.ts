@@ -1,7 +1,7 @@
 import type { IncrementalTask } from '../incremental-task';
+import type { FlagKind, Verdict } from './verdict';
 import { prepareRoute } from '../pacing/prepare-route';
 import type { PassageInputs, PreparedRoute } from '../pacing/prepared-route';
-import type { FlagKind, Verdict } from './verdict';
 
 const CLEAR_SCORE_GAIN = 3;
 

@@ -1,7 +1,7 @@
-import type { SegmentConditions } from '../pacing/segment-conditions';
-import { KMH_PER_MS } from '../units/speed';
 import { getExtent } from './ride-extent';
 import type { CrosswindStretch } from './verdict';
+import type { SegmentConditions } from '../pacing/segment-conditions';
+import { KMH_PER_MS } from '../units/speed';
 
 const STRONG_CROSSWIND_MS = 20 / KMH_PER_MS;
 /** A bend does not end a stretch, and one corner does not make one. */

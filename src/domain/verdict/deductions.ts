@@ -1,7 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 
-import { KMH_PER_MS } from '../units/speed';
 import type { CappedCondition, Deduction, DeductionFactor, RideFigures } from './verdict';
+import { KMH_PER_MS } from '../units/speed';
 
 const FREE_GUST_KMH = 40;
 /** Weighted means carry rounding noise, which must not decide an exact half such as 4.5 points. */
@@ -26,14 +26,17 @@ export function computeDeductions(figures: RideFigures): Deduction[] {
     .sort((first, second) => second.points - first.points);
 }
 
+export function classifyDiscomfort({ meanColdExcessC, meanHeatExcessC }: RideFigures) {
+  return meanHeatExcessC > meanColdExcessC ? 'heat' : 'cold';
+}
+
 /** In the order of `deductions`. Gusts are flagged before their cap, and certainty is not weather. */
 export function listCappedConditions(
   deductions: Deduction[],
-  { meanColdExcessC, meanHeatExcessC }: RideFigures,
+  figures: RideFigures,
 ): CappedCondition[] {
   return deductions.flatMap(({ factor, points, maxPoints }) => {
     if (points < maxPoints || factor === 'gust' || factor === 'certainty') return [];
-    if (factor !== 'temp') return factor;
-    return meanHeatExcessC > meanColdExcessC ? 'heat' : 'cold';
+    return factor === 'temp' ? classifyDiscomfort(figures) : factor;
   });
 }

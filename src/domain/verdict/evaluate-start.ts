@@ -1,10 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { maxBy, sumBy, uniq } from 'es-toolkit';
 
-import { computePassagePlan } from '../pacing/compute-passage-plan';
-import type { PassagePlan } from '../pacing/passage-plan';
-import type { PreparedRoute } from '../pacing/prepared-route';
-import { listSegmentConditions, type SegmentConditions } from '../pacing/segment-conditions';
 import { listCrosswindStretches } from './crosswind';
 import { measureHalfWind } from './half-wind';
 import { findExtent } from './ride-extent';
@@ -12,6 +8,10 @@ import { locateFlags } from './safety-flags';
 import { scorePlan } from './summarize-start';
 import { assessUncertainty } from './uncertainty';
 import type { RideEvaluation, Verdict } from './verdict';
+import { computePassagePlan } from '../pacing/compute-passage-plan';
+import type { PassagePlan } from '../pacing/passage-plan';
+import type { PreparedRoute } from '../pacing/prepared-route';
+import { listSegmentConditions, type SegmentConditions } from '../pacing/segment-conditions';
 
 function computeWindCostS({ pacing, sections }: PreparedRoute, plan: PassagePlan): number | null {
   if (pacing === 'replay') return null;

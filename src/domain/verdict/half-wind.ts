@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
+import type { HalfWind } from './verdict';
 import { classifyWind } from '../forecast/wind';
 import type { SegmentConditions } from '../pacing/segment-conditions';
-import type { HalfWind } from './verdict';
 
 const CALM_WIND_MS = 2;
 /** A road that heads every way equally has 2/π (0.64) of the wind from the side. */

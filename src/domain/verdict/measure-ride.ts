@@ -1,8 +1,8 @@
 import { secondsInHour } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 
-import type { PassagePlan } from '../pacing/passage-plan';
 import type { RideFigures } from './verdict';
+import type { PassagePlan } from '../pacing/passage-plan';
 
 export const COMFORTABLE_APPARENT_C = { low: 10, high: 22 };
 

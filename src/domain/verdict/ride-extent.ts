@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import type { SegmentConditions } from '../pacing/segment-conditions';
 import type { RideExtent } from './verdict';
+import type { SegmentConditions } from '../pacing/segment-conditions';
 
 export function getExtent(first: SegmentConditions, last: SegmentConditions): RideExtent {
   return {

@@ -1,9 +1,9 @@
+import { findExtent } from './ride-extent';
+import type { FlagKind, SafetyFlag } from './verdict';
 import type { Weather } from '../forecast/read-weather';
 import type { PassagePlan, WeatherSpan } from '../pacing/passage-plan';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import { KMH_PER_MS } from '../units/speed';
-import { findExtent } from './ride-extent';
-import type { FlagKind, SafetyFlag } from './verdict';
 
 const STRONG_GUST_MS = 50 / KMH_PER_MS;
 const FREEZING_APPARENT_C = 0;

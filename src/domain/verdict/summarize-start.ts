@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
-import { computePassagePlan } from '../pacing/compute-passage-plan';
-import type { PassagePlan } from '../pacing/passage-plan';
-import type { PreparedRoute } from '../pacing/prepared-route';
 import { computeDeductions, listCappedConditions } from './deductions';
 import { measureRide } from './measure-ride';
 import { listFlagKinds } from './safety-flags';
 import { getScoreBand } from './score-band';
 import type { StartSummary } from './verdict';
+import { computePassagePlan } from '../pacing/compute-passage-plan';
+import type { PassagePlan } from '../pacing/passage-plan';
+import type { PreparedRoute } from '../pacing/prepared-route';
 
 const MAX_SCORE = 100;
 

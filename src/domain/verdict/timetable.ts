@@ -1,6 +1,6 @@
+import type { RideEvaluation } from './verdict';
 import type { PassageStop } from '../pacing/passage-plan';
 import type { SegmentConditions } from '../pacing/segment-conditions';
-import type { RideEvaluation } from './verdict';
 
 export interface TimetableEvent {
   time: number;

@@ -1,8 +1,8 @@
+import type { Uncertainty } from './verdict';
 import type { ValueRange } from '../forecast/read-weather';
 import { RIDER_HEIGHT_FACTOR } from '../forecast/wind';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import { KMH_PER_MS } from '../units/speed';
-import type { Uncertainty } from './verdict';
 
 /** 10 km/h at 10 m. */
 const MAX_AGREED_WIND_SPREAD_MS = (10 / KMH_PER_MS) * RIDER_HEIGHT_FACTOR;

@@ -1,8 +1,8 @@
+import type { ScoreBand } from './score-band';
 import type { ValueRange } from '../forecast/read-weather';
 import type { PassageStop } from '../pacing/passage-plan';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import type { RouteShape } from '../route/route-geometry';
-import type { ScoreBand } from './score-band';
 
 export type DeductionFactor = 'wind' | 'gust' | 'rain' | 'temp' | 'dark' | 'certainty';
 

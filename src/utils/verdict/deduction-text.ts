@@ -1,0 +1,48 @@
+import type { Units } from '@/domain/units/units';
+import { COMFORTABLE_APPARENT_C } from '@/domain/verdict/measure-ride';
+import type { Deduction, DeductionFactor, RideFigures, Verdict } from '@/domain/verdict/verdict';
+
+import { formatDuration } from '../format-time';
+import { formatApparentRange, formatTemperatureRange } from './phrases';
+import { nameChance } from './rain-phrase';
+import { formatRain, formatSpeedMs } from '../units/format-measurement';
+
+const FACTOR_TITLES: Record<DeductionFactor, string> = {
+  wind: 'Wind',
+  gust: 'Gusts',
+  rain: 'Rain',
+  temp: 'Temperature',
+  dark: 'Darkness',
+  certainty: 'Forecast certainty',
+};
+
+function explainRain({ expectedRainMm, maxPrecipProb }: RideFigures, units: Units): string {
+  const amount = `${formatRain(expectedRainMm, units)} expected on the ride`;
+  if (!maxPrecipProb) return `${amount}.`;
+  return expectedRainMm > 0
+    ? `${amount}, with up to ${nameChance(maxPrecipProb)} of rain.`
+    : `Forecast dry, but with up to ${nameChance(maxPrecipProb)} of a shower.`;
+}
+
+function explainFactor(factor: DeductionFactor, figures: RideFigures, units: Units): string {
+  switch (factor) {
+    case 'wind':
+      return `Headwind averages ${formatSpeedMs(figures.meanHeadwindMs, units)} over the whole route.`;
+    case 'gust':
+      return `The strongest reaches ${formatSpeedMs(figures.maxGustMs, units)}.`;
+    case 'rain':
+      return explainRain(figures, units);
+    case 'temp': {
+      const comfortable = formatTemperatureRange(COMFORTABLE_APPARENT_C, units);
+      return `Feels like ${formatApparentRange(figures, units)}. Ideal is ${comfortable}.`;
+    }
+    case 'dark':
+      return `${formatDuration(figures.darkTimeS)} of riding between sunset and sunrise.`;
+    case 'certainty':
+      return `Wind forecasts differ by about ${formatSpeedMs(figures.meanWindSpreadMs ?? 0, units)}.`;
+  }
+}
+
+export function describeDeduction({ factor }: Deduction, { figures }: Verdict, units: Units) {
+  return { title: FACTOR_TITLES[factor], detail: explainFactor(factor, figures, units) };
+}
