@@ -1,5 +1,5 @@
 export type RouteImportErrorCode =
-  'no-track-points' | 'unsupported-format' | 'too-large' | 'route-too-long';
+  'no-track-points' | 'unsupported-format' | 'too-large' | 'route-too-long' | 'unreadable-file';
 
 /** A file or track that cannot become a route. `message` is for developers, not riders. */
 export class RouteImportError extends Error {

@@ -1,0 +1,63 @@
+import FitParser, { type ParsedFit } from 'fit-file-parser';
+
+import {
+  assembleFitFile,
+  type Definitions,
+  extractMessageData,
+  readMessageFrame,
+} from './fit-framing';
+import type { IncrementalTask } from '../../incremental-task';
+import type { ParsedRouteFile } from '../parsed-route-file';
+import { createTrackPoint, validateElevation } from '../track-point';
+
+const TARGET_BATCH_SIZE_BYTES = 4 * 1024;
+const MAX_BATCH_SIZE_BYTES = 256 * 1024;
+
+/** A batch ends where the next one needs no earlier time, or else at an invalid message. */
+function findBatchEnd(data: Uint8Array, startOffset: number, definitions: Definitions): number {
+  let offset = startOffset;
+  while (offset - startOffset < MAX_BATCH_SIZE_BYTES) {
+    const frame = readMessageFrame(data, offset, definitions);
+    const isFull = offset - startOffset >= TARGET_BATCH_SIZE_BYTES;
+    if (!frame || (isFull && frame.isSelfContainedRecord)) break;
+    offset = frame.endOffset;
+  }
+  return offset;
+}
+
+function addBatch(file: ParsedRouteFile, batch: ParsedFit) {
+  file.name ??= batch.course?.name?.trim() || null;
+  file.isCourse ||= batch.file_ids?.[0]?.type === 'course';
+  for (const record of batch.records ?? []) {
+    const { position_lat: lat = Number.NaN, position_long: lon = Number.NaN, timestamp } = record;
+    const point = createTrackPoint(lat, lon);
+    if (!point) continue;
+    point.elevationM = validateElevation(record.enhanced_altitude ?? record.altitude ?? Number.NaN);
+    point.time = timestamp instanceof Date ? timestamp.getTime() : null;
+    file.points.push(point);
+  }
+}
+
+/**
+ * fit-file-parser decodes a whole file in one blocking call, and gives nothing for a damaged one.
+ * So it is given the valid messages in small batches, each assembled into a FIT file of its own.
+ */
+export function* parseFitFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFile> {
+  const { data, hasDeclaredSize } = extractMessageData(bytes);
+  const file = { name: null, points: [], isCourse: false, isIncomplete: !hasDeclaredSize };
+  const parser = new FitParser();
+  const definitions: Definitions = new Map();
+  let offset = 0;
+
+  while (offset < data.length) {
+    const earlierDefinitions = [...definitions.values()].map((definition) => definition.bytes);
+    const endOffset = findBatchEnd(data, offset, definitions);
+    if (endOffset === offset) return { ...file, isIncomplete: true };
+
+    const messages = [...earlierDefinitions, data.subarray(offset, endOffset)];
+    parser.parse(assembleFitFile(bytes, messages), (_, batch) => batch && addBatch(file, batch));
+    offset = endOffset;
+    yield;
+  }
+  return file;
+}

@@ -1,0 +1,25 @@
+import { assertFileSizeWithinLimit } from './file-size-limit';
+import { isFitFile } from './fit/fit-framing';
+import { parseFitFile } from './fit/parse-fit-file';
+import { isGzipFile, unpackGzip } from './gzip';
+import type { ParsedRouteFile } from './parsed-route-file';
+import type { IncrementalTask } from '../incremental-task';
+import { parseXmlFile } from './xml/parse-xml-file';
+import { RouteImportError } from '../route/route-import-error';
+
+/**
+ * Takes the format from the bytes, because names and MIME types are unreliable. Throws only
+ * `RouteImportError`.
+ */
+export function* parseRouteFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFile> {
+  assertFileSizeWithinLimit(bytes.length);
+  try {
+    const content = isGzipFile(bytes) ? yield* unpackGzip(bytes) : bytes;
+    return yield* isFitFile(content) ? parseFitFile(content) : parseXmlFile(content);
+  } catch (error) {
+    if (error instanceof RouteImportError) throw error;
+    throw new RouteImportError('unsupported-format', 'A decoder rejected the file.', {
+      cause: error,
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import { SAXParser } from 'sax';
+
+import { createGpxReader } from './gpx-reader';
+import { createTcxReader } from './tcx-reader';
+import type { XmlTrackReader } from './xml-track-reader';
+import type { IncrementalTask } from '../../incremental-task';
+import { RouteImportError } from '../../route/route-import-error';
+import type { ParsedRouteFile } from '../parsed-route-file';
+
+const CHUNK_SIZE_BYTES = 32 * 1024;
+/** A file with no element by this offset is not XML, and is refused without reading the rest. */
+const MAX_ROOT_OFFSET_BYTES = 64 * 1024;
+const SAX_OPTIONS = {
+  keepCase: true,
+  noscript: true,
+  position: false,
+  maxTagDepth: 100,
+  maxBufferLength: Infinity,
+};
+
+const removePrefix = (name: string) => name.slice(name.indexOf(':') + 1);
+
+function createReader(rootName: string): XmlTrackReader {
+  if (rootName === 'gpx') return createGpxReader();
+  if (rootName === 'TrainingCenterDatabase') return createTcxReader();
+  throw new RouteImportError('unsupported-format', 'The root element is not that of GPX or TCX.');
+}
+
+/** Streams the document, so memory holds only its points. Entities of a DTD are never expanded. */
+export function* parseXmlFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFile> {
+  // Not strict, because exporters write a bare "&" in names and spaces before the declaration.
+  const parser = new SAXParser(false, SAX_OPTIONS);
+  const openNames: string[] = [];
+  let reader: XmlTrackReader | undefined;
+  let text = '';
+
+  parser.onopentag = (tag) => {
+    const name = removePrefix(tag.name);
+    reader ??= createReader(name);
+    reader.openElement(name, tag.attributes);
+    openNames.push(name);
+    text = '';
+  };
+  parser.ontext = (part) => {
+    text += part;
+  };
+  parser.oncdata = parser.ontext;
+  parser.onclosetag = () => reader?.closeElement(openNames.pop() ?? '', text, openNames.at(-1));
+
+  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf8' }));
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    if (!parser.sawRoot && offset >= MAX_ROOT_OFFSET_BYTES) break;
+    parser.write(
+      decoder.decode(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES), { stream: true }),
+    );
+    yield;
+  }
+  if (!reader) throw new RouteImportError('unsupported-format', 'The file has no XML element.');
+  return { ...reader.getResult(), isIncomplete: !parser.closedRoot };
+}
