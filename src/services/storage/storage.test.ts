@@ -1,0 +1,126 @@
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+import { describe, expect, test } from 'vitest';
+
+import { DEFAULT_SETTINGS } from '@/domain/library/settings';
+import {
+  addFileRoute,
+  addPlatformRoute,
+  addRouteSummary,
+  createTestStorage,
+  STORED_AT,
+  STORED_GEOMETRY,
+} from '@dev/fixtures/test-storage';
+
+const expiresAt = STORED_AT + millisecondsInWeek;
+
+describe('expiry', () => {
+  test('an expired route is not returned before the purge', async () => {
+    const { storage, advanceClock } = createTestStorage();
+    const { id } = await addPlatformRoute(storage, 'activity', { expiresAt });
+
+    advanceClock(millisecondsInWeek);
+
+    expect(await storage.routes.listRecords()).toEqual([]);
+    expect(await storage.routes.getRecord(id)).toBeNull();
+    expect(await storage.routes.readTrack(id)).toBeNull();
+    expect(await storage.forecasts.readForecast(id)).toBeNull();
+  });
+
+  test('the purge deletes an expired route with its files and keeps the others', async () => {
+    const { storage, keyValueStore, fileStore, advanceClock } = createTestStorage();
+    const { id } = await addFileRoute(storage);
+    await addPlatformRoute(storage, 'activity', { expiresAt });
+    advanceClock(millisecondsInWeek);
+
+    await storage.purgeExpired();
+
+    expect(await keyValueStore.listKeys()).toEqual([`route:${id}`]);
+    expect(await fileStore.listFileNames('cache')).toEqual([]);
+    expect(await fileStore.listFileNames('documents')).toHaveLength(2);
+  });
+
+  test('a sync renews a record but not its track', async () => {
+    const { storage, fileStore, advanceClock } = createTestStorage();
+    await addPlatformRoute(storage, 'activity', { expiresAt });
+    await addRouteSummary(storage, 'activity', { expiresAt: expiresAt + millisecondsInDay });
+    advanceClock(millisecondsInWeek);
+
+    await storage.purgeExpired();
+
+    expect(await storage.routes.listRecords()).toMatchObject([{ track: null, forecast: null }]);
+    expect(fileStore.entries.size).toBe(0);
+  });
+});
+
+describe('orphan files', () => {
+  test('are deleted by the purge', async () => {
+    const { storage, fileStore } = createTestStorage();
+    await fileStore.writeFile({ directory: 'documents', name: 'record.file.json' }, '{}');
+
+    await storage.purgeExpired();
+
+    expect(fileStore.entries.size).toBe(0);
+  });
+
+  test('do not include the file of a route that is being saved', async () => {
+    const { storage } = createTestStorage();
+
+    const [{ id }] = await Promise.all([
+      storage.routes.addRoute({ name: 'New', geometry: STORED_GEOMETRY }),
+      storage.purgeExpired(),
+    ]);
+
+    expect(await storage.routes.readTrack(id)).toEqual(STORED_GEOMETRY);
+  });
+});
+
+test('deleteSource deletes the records and files of that source only', async () => {
+  const { storage, fileStore, restartStorage } = createTestStorage();
+  const activityRoute = await addPlatformRoute(storage, 'activity');
+  await addPlatformRoute(storage, 'planner');
+
+  await storage.deleteSource('planner');
+
+  expect(await restartStorage().routes.listRecords()).toEqual([activityRoute]);
+  expect(fileStore.entries.size).toBe(2);
+});
+
+test('deleteAll leaves no key and no file', async () => {
+  const { storage, keyValueStore, fileStore } = createTestStorage();
+  await keyValueStore.writeEntries([
+    ['route:corrupt', '{'],
+    ['connection', '{}'],
+  ]);
+  await addFileRoute(storage);
+  await addPlatformRoute(storage, 'activity');
+  await storage.settings.updateValue((settings) => ({ ...settings, isOnboardingCompleted: true }));
+
+  await storage.deleteAll();
+
+  expect([...keyValueStore.entries, ...fileStore.entries]).toEqual([]);
+  expect(await storage.routes.listRecords()).toEqual([]);
+});
+
+describe('settings', () => {
+  test('keep each of two concurrent updates', async () => {
+    const { storage, restartStorage } = createTestStorage();
+    const units = { distance: 'mi', temperature: 'F' } as const;
+
+    await Promise.all([
+      storage.settings.updateValue((settings) => ({ ...settings, units })),
+      storage.settings.updateValue((settings) => ({ ...settings, isOnboardingCompleted: true })),
+    ]);
+
+    expect(await restartStorage().settings.readValue()).toMatchObject({
+      units,
+      isOnboardingCompleted: true,
+    });
+  });
+
+  test('are the defaults when the stored record is corrupt', async () => {
+    const { storage, keyValueStore } = createTestStorage();
+    keyValueStore.entries.set('settings', '{');
+
+    expect(await storage.settings.readValue()).toEqual(DEFAULT_SETTINGS);
+  });
+});
