@@ -29,6 +29,7 @@ const LIGHT_COLORS = {
   headwind: '#C9242B',
   neutralWind: '#847F73',
   crosswind: '#7437C4',
+  rain: '#0A7680',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
@@ -52,6 +53,7 @@ const DARK_COLORS: ThemeColors = {
   headwind: '#FF706B',
   neutralWind: '#9A9487',
   crosswind: '#C7A1FF',
+  rain: '#5CCFD6',
 };
 
 export const THEME_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };

@@ -13,7 +13,8 @@ interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
-  className?: string;
+  /** Shares its row equally with its siblings. */
+  isEqualWidth?: boolean;
 }
 
 export function Chip({
@@ -23,7 +24,7 @@ export function Chip({
   isSelected = false,
   isDisabled,
   accessibilityLabel = label,
-  className,
+  isEqualWidth,
 }: ChipProps) {
   const color = isSelected ? 'ground' : 'ink';
   return (
@@ -37,10 +38,10 @@ export function Chip({
         onPress();
       }}
       className={clsx(
-        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border-keyline px-3 active:opacity-60',
+        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border-keyline active:opacity-60',
         isSelected ? 'border-ink bg-ink' : 'border-outline bg-card',
         isDisabled && 'opacity-40',
-        className,
+        isEqualWidth ? 'flex-1' : 'px-3',
       )}
     >
       {icon && <Icon name={icon} size={16} color={color} />}

@@ -11,6 +11,8 @@ export const ICON_SYMBOLS = {
   check: { ios: 'checkmark', android: 'check' },
   checkCircle: { ios: 'checkmark.circle', android: 'check_circle' },
   more: { ios: 'ellipsis', android: 'more_horiz' },
+  fullScreen: { ios: 'arrow.up.left.and.arrow.down.right', android: 'open_in_full' },
+  arrow: { ios: 'arrow.up', android: 'arrow_upward' },
   home: { ios: 'house', android: 'home' },
   route: { ios: 'point.topleft.down.curvedto.point.bottomright.up', android: 'route' },
   settings: { ios: 'gearshape', android: 'settings' },

@@ -5,7 +5,7 @@ const SLICE_BUDGET_MILLISECONDS = 8;
 
 export type TaskPriority = 'high' | 'low';
 
-interface SchedulingOptions {
+export interface SchedulingOptions {
   /** A `low` task advances only while no `high` task is queued. */
   priority?: TaskPriority;
   signal?: AbortSignal;

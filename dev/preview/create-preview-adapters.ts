@@ -1,0 +1,20 @@
+import type { Adapters } from '@/services/services';
+
+import { previewAuthBrowser } from './preview-auth-browser';
+import { previewRouteFileSource } from './preview-route-file-source';
+import { PreviewRouteMap } from './preview-route-map';
+import { previewSecureStore } from './preview-secure-store';
+import { createPreviewStores } from './preview-stores';
+import { PreviewSymbolView } from './preview-symbol-view';
+
+/** Stand-ins for what a browser lacks. */
+export function createPreviewAdapters(): Partial<Adapters> {
+  return {
+    ...createPreviewStores(),
+    authBrowser: previewAuthBrowser,
+    routeFileSource: previewRouteFileSource,
+    secureStore: previewSecureStore,
+    RouteMap: PreviewRouteMap,
+    SymbolView: PreviewSymbolView,
+  };
+}

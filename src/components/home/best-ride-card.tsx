@@ -1,0 +1,60 @@
+import { compact } from 'es-toolkit';
+import { Pressable, View } from 'react-native';
+
+import type { Route } from '@/domain/library/route';
+import type { StartSummary } from '@/domain/verdict/verdict';
+import { useRidePreview } from '@/hooks/scores/use-ride-preview';
+import { useRegion } from '@/hooks/units/use-region';
+import { useUnits } from '@/hooks/units/use-units';
+import { useNow } from '@/hooks/use-now';
+import { formatDayAndTime } from '@/utils/format-time';
+import { formatDistance } from '@/utils/units/format-measurement';
+import { describeBestRideReason } from '@/utils/verdict/best-ride-reason';
+import { describeStart } from '@/utils/verdict/start-text';
+
+import { BestRideFrame } from './best-ride-frame';
+import { RideHero } from '../route-art/ride-hero';
+import { SCENE_HEIGHT, SCENE_WIDTH } from '../route-art/scene-layout';
+import { openRoute } from '../route-row/open-route';
+import { useForeignTimeZone } from '../route-row/use-foreign-time-zone';
+import { ScoreStrip } from '../score/score-strip';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+
+export function BestRideCard({ route, summary }: { route: Route; summary: StartSummary }) {
+  const units = useUnits();
+  const region = useRegion();
+  const now = useNow();
+  const foreignTimeZone = useForeignTimeZone(route.timeZone);
+  const { data: preview } = useRidePreview(route, summary.startAt);
+  const clock = { ...region, timeZone: route.timeZone ?? region.timeZone };
+  const reason = preview && describeBestRideReason(preview.verdict, units);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Best ride this week: ${route.name}, ${describeStart(summary, clock, now)}`}
+      accessibilityHint={reason ?? undefined}
+      onPress={() => openRoute(route.id, summary.startAt)}
+      className="active:opacity-80"
+    >
+      <BestRideFrame>
+        <View className="bg-inset" style={{ aspectRatio: SCENE_WIDTH / SCENE_HEIGHT }}>
+          {preview && <RideHero scene={preview.scene} />}
+        </View>
+        <ScoreStrip summary={summary} />
+        <View className="flex-row items-center gap-2 p-4">
+          <View className="flex-1 gap-1">
+            <Text variant="title">{formatDayAndTime(summary.startAt, clock, now)}</Text>
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {compact([route.name, formatDistance(route.distanceM, units), foreignTimeZone]).join(
+                ' · ',
+              )}
+            </Text>
+            <Text color="muted">{reason ?? ' '}</Text>
+          </View>
+          <Icon name="forward" color="muted" />
+        </View>
+      </BestRideFrame>
+    </Pressable>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+
+export function BestRideFrame({ children }: { children: ReactNode }) {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-1.5 border-b-keyline border-outline bg-accent px-4 py-2">
+        <Icon name="best" size={16} color="onInk" />
+        <Text variant="label" color="onInk" role="heading">
+          Best ride this week
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}

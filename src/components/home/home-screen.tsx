@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { selectRecentRoutes } from '@/domain/library/recent-routes';
+import type { Route } from '@/domain/library/route';
+import { useForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
+import { useRoutes } from '@/hooks/routes/use-routes';
+
+import { AddRouteCard } from './add-route-card';
+import { HomeHeader } from './home-header';
+import { RouteRow } from '../route-row/route-row';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { LoadingState } from '../ui/loading-state';
+import { Screen } from '../ui/screen';
+
+function HomeList({ routes }: { routes: Route[] }) {
+  const recentRoutes = selectRecentRoutes(routes);
+  const refresh = useForecastRefresh(recentRoutes);
+  // Only a pull shows the spinner; an automatic refresh does not move the list.
+  const [isPulled, setIsPulled] = useState(false);
+  const refreshOnPull = async () => {
+    setIsPulled(true);
+    await refresh.refresh();
+    setIsPulled(false);
+  };
+  return (
+    <FlashList
+      testID="home-list"
+      data={routes}
+      keyExtractor={(route) => route.id}
+      renderItem={({ item }) => (
+        <View className="pb-3">
+          <RouteRow route={item} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <HomeHeader recentRoutes={recentRoutes} routeCount={routes.length} refresh={refresh} />
+      }
+      contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
+      contentInsetAdjustmentBehavior="automatic"
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isPulled}
+      onRefresh={() => void refreshOnPull()}
+    />
+  );
+}
+
+export function HomeScreen() {
+  const { data: routes, status, refetch } = useRoutes();
+  if (routes?.length) return <HomeList routes={routes} />;
+  return (
+    <Screen>
+      {status === 'pending' && <LoadingState label="Loading your routes…" />}
+      {status === 'success' && <AddRouteCard />}
+      {status === 'error' && (
+        <EmptyState
+          icon="warning"
+          title="Couldn’t load your routes"
+          message="They are still on this phone."
+        >
+          <Button label="Try again" onPress={() => void refetch()} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

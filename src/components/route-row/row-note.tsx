@@ -1,0 +1,29 @@
+import { Pressable } from 'react-native';
+
+import { Text } from '../ui/text';
+
+interface RowNoteProps {
+  text: string;
+  actionLabel?: string;
+  onPress?: () => void;
+}
+
+/** Takes the place of a row's chips, at the same height. */
+export function RowNote({ text, actionLabel, onPress }: RowNoteProps) {
+  return (
+    <Pressable
+      role={onPress && 'button'}
+      onPress={onPress}
+      className="min-h-11 flex-1 flex-row items-center justify-between gap-3 rounded-control bg-inset px-3 active:opacity-60"
+    >
+      <Text variant="small" color="muted" className="shrink">
+        {text}
+      </Text>
+      {actionLabel !== undefined && (
+        <Text variant="smallStrong" color="link">
+          {actionLabel}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,53 @@
+import { Pressable, View } from 'react-native';
+
+import type { Route } from '@/domain/library/route';
+import type { StartSummary } from '@/domain/verdict/verdict';
+import { useRegion } from '@/hooks/units/use-region';
+import { useNow } from '@/hooks/use-now';
+import { formatDay, formatTime } from '@/utils/format-time';
+import { describeStart } from '@/utils/verdict/start-text';
+
+import { openRoute } from './open-route';
+import { getWarningIcon } from '../score/warning-icon';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { useTheme } from '../ui/use-theme';
+
+interface ScoreChipProps {
+  route: Route;
+  timeZone: string;
+  summary: StartSummary;
+}
+
+export function ScoreChip({ route, timeZone, summary }: ScoreChipProps) {
+  const { colors } = useTheme();
+  const now = useNow();
+  const clock = { timeZone, uses24HourClock: useRegion().uses24HourClock };
+  const warningIcon = getWarningIcon(summary);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${route.name}, ${describeStart(summary, clock, now)}`}
+      onPress={() => openRoute(route.id, summary.startAt)}
+      className="min-h-11 grow flex-row items-center justify-between gap-1 rounded-control border-keyline border-onInk px-2 active:opacity-60"
+      style={{ backgroundColor: colors[summary.band] }}
+    >
+      <View>
+        <Text variant="caption" color="onInk" className="font-bold">
+          {formatDay(summary.startAt, timeZone, now, 'short')}
+        </Text>
+        <Text variant="caption" color="onInk">
+          {formatTime(summary.startAt, clock)}
+        </Text>
+      </View>
+      <Text variant="subheading" color="onInk">
+        {summary.score}
+      </Text>
+      {warningIcon && (
+        <View className="absolute -right-1.5 -top-2.5 size-[22px] items-center justify-center rounded-full bg-ink">
+          <Icon name={warningIcon} size={15} color="ground" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

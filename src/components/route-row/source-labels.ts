@@ -1,0 +1,4 @@
+import type { RecordSource } from '@/domain/library/library-record';
+import { PLATFORM_NAMES } from '@/utils/connection/platform-names';
+
+export const SOURCE_LABELS: Record<RecordSource, string> = { file: 'File', ...PLATFORM_NAMES };

@@ -1,0 +1,70 @@
+import { difference, uniq } from 'es-toolkit';
+
+import type { SegmentConditions } from '../pacing/segment-conditions';
+import { type BandChange, findBandChanges } from './band-changes';
+import { CLOTHING_BANDS, type ClothingBand } from './clothing-band';
+import { isRaining } from './felt-temperature';
+import { BASE_OUTFITS, type Garment, POCKET_LAYERS } from './garments';
+
+/** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
+const SHOWER_PROBABILITY_PERCENT = 50;
+
+export interface LayerChange {
+  action: 'add' | 'remove';
+  atM: number;
+  garments: Garment[];
+  terrain: BandChange['terrain'];
+}
+
+export interface ClothingPlan {
+  wornAtStart: Garment[];
+  carried: Garment[];
+  layerChanges: LayerChange[];
+  /** Where rain first calls for the waterproof. */
+  rainFromM: number | null;
+  needsLights: boolean;
+}
+
+function listGarments(band: ClothingBand, warmestBand: ClothingBand, hasWaterproof: boolean) {
+  const layers = CLOTHING_BANDS.slice(band, warmestBand)
+    .flatMap((layerBand) => POCKET_LAYERS[layerBand])
+    // A waterproof also stops the wind, so one jacket is enough.
+    .map((garment) => (garment === 'wind-jacket' && hasWaterproof ? 'waterproof' : garment));
+  return uniq([...BASE_OUTFITS[warmestBand], ...layers]);
+}
+
+export function planClothing(ride: SegmentConditions[], coldSensitivity: number): ClothingPlan {
+  const { startBand, changes } = findBandChanges(ride, coldSensitivity);
+  const bands = [startBand, ...changes.map((change) => change.toBand)];
+  const warmestBand = Math.max(...bands) as ClothingBand;
+  const firstRain = ride.find(isRaining);
+  const hasWaterproof =
+    firstRain !== undefined ||
+    ride.some(({ precipProb }) => precipProb !== null && precipProb >= SHOWER_PROBABILITY_PERCENT);
+
+  const listWorn = (band: ClothingBand, isWet: boolean) => {
+    const garments = listGarments(band, warmestBand, hasWaterproof);
+    return isWet ? uniq<Garment>([...garments, 'waterproof']) : garments;
+  };
+  const buildLayerChange = ({ conditions, fromBand, toBand, terrain }: BandChange): LayerChange => {
+    const before = listWorn(fromBand, isRaining(conditions));
+    const after = listWorn(toBand, isRaining(conditions));
+    const isWarmer = toBand > fromBand;
+    return {
+      action: isWarmer ? 'remove' : 'add',
+      atM: conditions.segment.startDistanceM,
+      garments: isWarmer ? difference(before, after) : difference(after, before),
+      terrain,
+    };
+  };
+
+  const wornAtStart = listWorn(startBand, firstRain === ride[0]);
+  const allGarments = uniq(bands.flatMap((band) => listWorn(band, hasWaterproof)));
+  return {
+    wornAtStart,
+    carried: difference(allGarments, wornAtStart),
+    layerChanges: changes.map(buildLayerChange),
+    rainFromM: firstRain?.segment.startDistanceM ?? null,
+    needsLights: ride.some((conditions) => conditions.isDark),
+  };
+}

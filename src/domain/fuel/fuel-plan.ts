@@ -1,0 +1,87 @@
+import { secondsInHour } from 'date-fns/constants';
+import { sumBy } from 'es-toolkit';
+
+import type { PassageStop } from '../pacing/passage-plan';
+import type { SegmentConditions } from '../pacing/segment-conditions';
+
+export const BOTTLE_ML = 750;
+export const BOTTLE_CAGE_COUNT = 2;
+const BASE_FLUID_ML_PER_H = 500;
+const HEAT_THRESHOLD_C = 20;
+const HEAT_FLUID_ML_PER_H_PER_C = 150 / 5;
+const SODIUM_MG_PER_ML = 0.5;
+/** A shorter stop is a traffic light, which has no tap. */
+const MIN_WATER_STOP_DURATION_S = 5 * 60;
+
+type FuelStop = Pick<PassageStop, 'segmentIndex' | 'durationS'>;
+
+export interface FuelNeed {
+  toM: number;
+  movingTimeS: number;
+  carbsG: number;
+  fluidMl: number;
+  sodiumMg: number;
+  bottleCount: number;
+}
+
+export interface FuelLeg extends FuelNeed {
+  /** Duration of the stop that ends this leg. Null on the last leg. */
+  refillDurationS: number | null;
+}
+
+export interface FuelPlan {
+  legs: FuelLeg[];
+  total: FuelNeed;
+  /** The most bottles needed between two stops that are long enough to find water. */
+  carriedBottleCount: number;
+  /** The mean distance that full bottle cages last. */
+  bottleCageRangeM: number;
+}
+
+function computeFluidMl({ tempC, durationS }: SegmentConditions): number {
+  const heatMlPerH = Math.max(0, tempC - HEAT_THRESHOLD_C) * HEAT_FLUID_ML_PER_H_PER_C;
+  return ((BASE_FLUID_ML_PER_H + heatMlPerH) * durationS) / secondsInHour;
+}
+
+function computeFuelNeed(stretch: SegmentConditions[], carbsGPerH: number): FuelNeed {
+  const fromM = stretch[0]?.segment.startDistanceM ?? 0;
+  const movingTimeS = sumBy(stretch, (conditions) => conditions.durationS);
+  const fluidMl = Math.round(sumBy(stretch, computeFluidMl));
+  return {
+    toM: fromM + sumBy(stretch, (conditions) => conditions.segment.lengthM),
+    movingTimeS,
+    carbsG: Math.round((carbsGPerH * movingTimeS) / secondsInHour),
+    fluidMl,
+    sodiumMg: Math.round(fluidMl * SODIUM_MG_PER_ML),
+    bottleCount: Math.ceil(fluidMl / BOTTLE_ML),
+  };
+}
+
+function splitAtStops(ride: SegmentConditions[], stops: FuelStop[], carbsGPerH: number): FuelLeg[] {
+  const firstIndexes = [0, ...stops.map((stop) => stop.segmentIndex)];
+  return (
+    firstIndexes
+      .map((firstIndex, legIndex) => ({
+        ...computeFuelNeed(ride.slice(firstIndex, firstIndexes[legIndex + 1]), carbsGPerH),
+        refillDurationS: stops[legIndex]?.durationS ?? null,
+      }))
+      // Two stops at one place have no leg between them.
+      .filter((leg) => leg.movingTimeS > 0)
+  );
+}
+
+export function planFuel(
+  ride: SegmentConditions[],
+  stops: FuelStop[],
+  carbsGPerH: number,
+): FuelPlan {
+  const waterStops = stops.filter((stop) => stop.durationS >= MIN_WATER_STOP_DURATION_S);
+  const legsBetweenWater = splitAtStops(ride, waterStops, carbsGPerH);
+  const total = computeFuelNeed(ride, carbsGPerH);
+  return {
+    legs: splitAtStops(ride, stops, carbsGPerH),
+    total,
+    carriedBottleCount: Math.max(1, ...legsBetweenWater.map((leg) => leg.bottleCount)),
+    bottleCageRangeM: (total.toM * BOTTLE_CAGE_COUNT * BOTTLE_ML) / total.fluidMl,
+  };
+}

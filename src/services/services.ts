@@ -1,0 +1,51 @@
+import type { SymbolViewProps } from 'expo-symbols';
+import pLimit from 'p-limit';
+import type { ComponentType } from 'react';
+
+import type { StoreListing } from '@/domain/entitlement/store-listing';
+import type { RouteMapProps } from '@/domain/wind-map/wind-map';
+
+import type { AuthBrowser } from './auth-browser/auth-browser';
+import type { EntitlementService } from './entitlement/entitlement-service';
+import type { ForecastClient } from './forecast/forecast-client';
+import { createForecastRefresher } from './forecast/forecast-refresher';
+import type { NetworkMonitor } from './network/network-monitor';
+import type { PlatformSource } from '@/domain/library/library-record';
+import type { PlatformGateway } from './platforms/platform-gateway';
+import { createPlatformServices } from './platforms/platform-services';
+import type { RegionService } from './region/region-service';
+import type { RouteFileSource } from './route-file-source/route-file-source';
+import type { SecureStore } from './secure-store/secure-store';
+import { createStorage } from './storage/storage';
+import type { StorageDependencies } from './storage/storage-context';
+
+/** Everything outside the app's own logic. An entry point supplies one of each. */
+export interface Adapters extends StorageDependencies {
+  authBrowser: AuthBrowser;
+  entitlementService: EntitlementService;
+  forecastClient: ForecastClient;
+  gateways: Record<PlatformSource, PlatformGateway>;
+  networkMonitor: NetworkMonitor;
+  regionService: RegionService;
+  routeFileSource: RouteFileSource;
+  secureStore: SecureStore;
+  storeListing: StoreListing;
+  RouteMap: ComponentType<RouteMapProps>;
+  SymbolView: ComponentType<SymbolViewProps>;
+}
+
+/** One route for a visible row and one for the best ride, which bounds the tracks in memory. */
+const CONCURRENT_SCORING_COUNT = 2;
+
+export function createServices(adapters: Adapters) {
+  const storage = createStorage(adapters);
+  return {
+    ...adapters,
+    ...createPlatformServices({ ...adapters, storage }),
+    storage,
+    forecastRefresher: createForecastRefresher(storage, adapters.forecastClient),
+    enqueueScoring: pLimit(CONCURRENT_SCORING_COUNT),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
