@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FONT_FAMILIES } from '@/constants/theme';
+import { useAccess } from '@/hooks/entitlement/use-access';
 
 import { Icon } from '../ui/icon';
 import type { IconName } from '../ui/icon-symbols';
@@ -28,7 +29,9 @@ function createTabOptions(title: string, icon: IconName) {
   };
 }
 
+/** A protected path falls back to the first available tab: Home, or the paywall while locked. */
 export function TabNavigator() {
+  const isUnlocked = useAccess() === 'unlocked';
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -47,8 +50,16 @@ export function TabNavigator() {
         },
       }}
     >
-      <Tabs.Screen name="(home)" options={createTabOptions('Home', 'home')} />
-      <Tabs.Screen name="routes" options={createTabOptions('Routes', 'route')} />
+      <Tabs.Protected guard={isUnlocked}>
+        <Tabs.Screen name="(home)" options={createTabOptions('Home', 'home')} />
+        <Tabs.Screen name="routes" options={createTabOptions('Routes', 'route')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={!isUnlocked}>
+        <Tabs.Screen
+          name="paywall"
+          options={{ ...createTabOptions('Subscribe', 'lock'), tabBarStyle: { display: 'none' } }}
+        />
+      </Tabs.Protected>
       <Tabs.Screen name="settings" options={createTabOptions('Settings', 'settings')} />
     </Tabs>
   );

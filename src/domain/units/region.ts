@@ -1,4 +1,4 @@
-import type { Units } from './units';
+import type { UnitPreference, Units } from './units';
 
 /** The phone's regional settings. */
 export interface Region {
@@ -6,4 +6,8 @@ export interface Region {
   /** IANA name. */
   timeZone: string;
   uses24HourClock: boolean;
+}
+
+export function resolveUnits(preference: UnitPreference, region: Region): Units {
+  return preference === 'auto' ? region.units : preference;
 }

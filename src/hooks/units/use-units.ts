@@ -1,10 +1,9 @@
+import { resolveUnits } from '@/domain/units/region';
 import type { Units } from '@/domain/units/units';
-import { useSettings } from '@/hooks/settings/use-settings';
 
 import { useRegion } from './use-region';
+import { useSettings } from '../settings/use-settings';
 
 export function useUnits(): Units {
-  const { units: preference } = useSettings();
-  const region = useRegion();
-  return preference === 'auto' ? region.units : preference;
+  return resolveUnits(useSettings().units, useRegion());
 }

@@ -1,0 +1,1 @@
+export { AttributionScreen as default } from '@/components/attribution/attribution-screen';

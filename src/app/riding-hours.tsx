@@ -1,0 +1,1 @@
+export { RidingHoursScreen as default } from '@/components/riding-hours/riding-hours-screen';
