@@ -5,6 +5,7 @@ import { useNow } from '@/hooks/use-now';
 import { formatAge } from '@/utils/format-time';
 
 import { Banner } from '../ui/banner';
+import { Text } from '../ui/text';
 
 interface ForecastAgeBannerProps {
   /** Of the oldest forecast on the screen. Null when there is none. */
@@ -35,5 +36,10 @@ export function ForecastAgeBanner({ fetchedAt, refresh }: ForecastAgeBannerProps
   }
 
   if (fetchedAt === null || refresh.isRefreshing || !isForecastStale(fetchedAt, now)) return null;
-  return <Banner icon="clock" message={`${age}, the newest available`} />;
+  // Weather models update only every few hours, so this age is normal and needs no warning.
+  return (
+    <Text variant="caption" color="muted" className="text-center">
+      {age}
+    </Text>
+  );
 }

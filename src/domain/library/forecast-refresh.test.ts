@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
-import { isForecastRefreshDue } from './forecast-refresh';
+import { getOldestFetchedAt, isForecastRefreshDue } from './forecast-refresh';
 
 const NOW = Date.UTC(2026, 5, 1, 8);
 const track = { fileId: 'track', expiresAt: null };
@@ -31,3 +31,15 @@ test.each([
     expect(isForecastRefreshDue({ track, forecast }, NOW)).toBe(expected);
   },
 );
+
+test('a list of routes is as old as its oldest forecast', () => {
+  const routes = [300, 100].map((fetchedAt) => ({
+    forecast: { fileId: 'forecast', fetchedAt, receivedAt: 400 },
+  }));
+
+  expect(getOldestFetchedAt([...routes, { forecast: null }])).toBe(100);
+});
+
+test('a list of routes without forecasts has no fetch time', () => {
+  expect(getOldestFetchedAt([{ forecast: null }])).toBeNull();
+});

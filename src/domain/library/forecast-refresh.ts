@@ -17,3 +17,9 @@ export function isForecastRefreshDue(
     now - forecast.receivedAt >= MIN_REFRESH_INTERVAL_MILLISECONDS
   );
 }
+
+/** The fetch time of the oldest forecast of `routes`, or null when none has a forecast. */
+export function getOldestFetchedAt(routes: readonly Pick<Route, 'forecast'>[]): number | null {
+  const fetchTimes = routes.flatMap(({ forecast }) => forecast?.fetchedAt ?? []);
+  return fetchTimes.length > 0 ? Math.min(...fetchTimes) : null;
+}

@@ -4,7 +4,7 @@ import { attemptAsync } from 'es-toolkit';
 
 import { isForecastRefreshDue } from '@/domain/library/forecast-refresh';
 import type { Route } from '@/domain/library/route';
-import type { TaskPriority } from '@/services/scheduling/run-in-slices';
+import type { RefreshPriority } from '@/services/forecast/forecast-refresher';
 
 import { useIsOnline } from '../network/use-is-online';
 import { useNow } from '../use-now';
@@ -22,7 +22,7 @@ export interface ForecastRefresh {
 /** Keeps the stored forecasts of `routes` fresh. A new forecast shows as a change of its route. */
 export function useForecastRefresh(
   routes: readonly Route[],
-  priority: TaskPriority = 'low',
+  priority: RefreshPriority = 'low',
 ): ForecastRefresh {
   const { forecastRefresher } = useServices();
   const isOnline = useIsOnline();

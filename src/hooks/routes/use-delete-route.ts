@@ -13,7 +13,7 @@ interface RouteDeletion {
 }
 
 /** Hides a route from every list at once, and deletes it when its undo period ends. */
-export function useDeleteRoute({ onError }: { onError: () => void }) {
+export function useDeleteRoute() {
   const { storage } = useServices();
   return useMutation({
     mutationKey: DELETE_ROUTE_MUTATION_KEY,
@@ -21,7 +21,6 @@ export function useDeleteRoute({ onError }: { onError: () => void }) {
       await attemptAsync(() => delay(undoPeriodMilliseconds, { signal: undoSignal }));
       if (!undoSignal.aborted) await storage.routes.deleteRoute(routeId);
     },
-    onError,
   });
 }
 

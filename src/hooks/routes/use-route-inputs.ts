@@ -50,7 +50,7 @@ export function useRouteInputs(routeId: string): RouteInputsState {
   const route = routeQuery.data;
   const downloadQuery = useTrackDownloads(route);
   const inputsQuery = useStoredInputs(routeId, route);
-  const refresh = useForecastRefresh(route ? [route] : [], 'high');
+  const refresh = useForecastRefresh(route ? [route] : [], 'immediate');
   const { mutate: updateRoute } = useUpdateRoute(routeId);
   useEffect(() => updateRoute({ lastUsedAt: clock.now() }), [routeId, updateRoute, clock]);
 

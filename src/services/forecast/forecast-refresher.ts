@@ -11,11 +11,13 @@ import { runInSlices, type TaskPriority } from '../scheduling/run-in-slices';
 import { createSingleFlight } from '../scheduling/single-flight';
 import type { Storage } from '../storage/storage';
 
-const MAX_CONCURRENT_LOW_PRIORITY_FETCHES = 3;
+const FETCHES_PER_QUEUE = 2;
+
+/** `immediate` is for an opened route, `high` for a visible row and `low` for any other. */
+export type RefreshPriority = 'immediate' | TaskPriority;
 
 interface RefreshOptions {
-  /** A `high` refresh starts at once; `low` ones are queued. */
-  priority: TaskPriority;
+  priority: RefreshPriority;
   /** Skips a refresh that is still queued. One that has started is completed and saved. */
   signal?: AbortSignal;
 }
@@ -35,7 +37,11 @@ export function createForecastRefresher(
   storage: Storage,
   forecastClient: ForecastClient,
 ): ForecastRefresher {
-  const enqueue = pLimit(MAX_CONCURRENT_LOW_PRIORITY_FETCHES);
+  const queues = {
+    immediate: pLimit(Infinity),
+    high: pLimit(FETCHES_PER_QUEUE),
+    low: pLimit(FETCHES_PER_QUEUE),
+  };
   const runOncePerRoute = createSingleFlight<undefined>();
 
   async function fetchAndSave(
@@ -52,11 +58,11 @@ export function createForecastRefresher(
   }
 
   return {
-    refreshForecast: (route, { priority, signal }) => {
-      const refresh = async () => {
-        if (!signal?.aborted) await runOncePerRoute(route.id, () => fetchAndSave(route, priority));
-      };
-      return priority === 'high' ? refresh() : enqueue(refresh);
-    },
+    refreshForecast: (route, { priority, signal }) =>
+      queues[priority](async () => {
+        if (signal?.aborted) return;
+        const taskPriority = priority === 'low' ? 'low' : 'high';
+        await runOncePerRoute(route.id, () => fetchAndSave(route, taskPriority));
+      }),
   };
 }

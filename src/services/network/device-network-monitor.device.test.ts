@@ -1,16 +1,14 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createDeviceNetworkMonitor } from './device-network-monitor';
 
 // Only the native module is mocked, so NetInfo's own reachability check runs.
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
-  configure: () => undefined,
-  addListener: () => undefined,
-  removeListeners: () => undefined,
-  getCurrentState: () =>
-    Promise.resolve({ type: 'wifi', isConnected: true, isInternetReachable: true }),
-}));
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
+  type: 'wifi',
+  isConnected: true,
+  isInternetReachable: true,
+});
 
 const fetchMock = jest.fn<typeof fetch>();
 

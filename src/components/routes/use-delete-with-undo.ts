@@ -1,0 +1,33 @@
+import { useRef } from 'react';
+
+import type { Route } from '@/domain/library/route';
+import { useDeleteRoute } from '@/hooks/routes/use-delete-route';
+
+import { showToast, TOAST_DURATION_MILLISECONDS } from '../ui/toast';
+
+/** Undo can still be pressed while its toast slides out. */
+const UNDO_PERIOD_MILLISECONDS = TOAST_DURATION_MILLISECONDS + 1000;
+
+export function useDeleteWithUndo() {
+  const { mutateAsync: deleteRoute } = useDeleteRoute();
+  // A second deletion from a double tap would survive the undo of the first.
+  const pendingIds = useRef(new Set<string>());
+
+  return ({ id: routeId, name }: Route) => {
+    if (pendingIds.current.has(routeId)) return;
+    pendingIds.current.add(routeId);
+    const undo = new AbortController();
+    showToast({
+      icon: 'delete',
+      message: `Deleted “${name}”`,
+      action: { label: 'Undo', onPress: () => undo.abort() },
+    });
+    deleteRoute({
+      routeId,
+      undoSignal: undo.signal,
+      undoPeriodMilliseconds: UNDO_PERIOD_MILLISECONDS,
+    })
+      .catch(() => showToast({ tone: 'danger', message: `Couldn’t delete “${name}”. Try again.` }))
+      .finally(() => pendingIds.current.delete(routeId));
+  };
+}
