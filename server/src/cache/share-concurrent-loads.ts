@@ -1,0 +1,14 @@
+import type { Cell } from './grid.ts';
+
+type LoadCell<Result> = (cell: Cell) => Promise<Result>;
+
+/** Wraps `load` so that a call for a cell that is already loading receives the same promise. */
+export function shareConcurrentLoads<Result>(load: LoadCell<Result>): LoadCell<Result> {
+  const pendingLoads = new Map<string, Promise<Result>>();
+  return (cell) => {
+    const pendingLoad =
+      pendingLoads.get(cell.key) ?? load(cell).finally(() => pendingLoads.delete(cell.key));
+    pendingLoads.set(cell.key, pendingLoad);
+    return pendingLoad;
+  };
+}

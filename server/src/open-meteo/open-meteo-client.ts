@@ -1,0 +1,61 @@
+import type { Location } from '@ridevane/api-schema/forecast';
+import { uniq } from 'es-toolkit';
+
+import { createEndpoint } from './endpoint.ts';
+import {
+  computeEnsembleSpread,
+  ENSEMBLE_VARIABLES,
+  type EnsembleSpread,
+} from './ensemble-spread.ts';
+import { FORECAST_VARIABLES, type ForecastSeries, mergeModels } from './merge-models.ts';
+import { ENSEMBLE_MEMBER_COUNT, GLOBAL_MODEL, type WeatherModel } from './models.ts';
+import type { UpstreamBudget } from './upstream-budget.ts';
+import { MAX_ENTRY_AGE_HOURS } from '../cache/cell-store.ts';
+import type { Config } from '../config.ts';
+
+const PAST_HOURS = 3;
+/**
+ * 8 days remain when the oldest cache entry is served. The extra hours are the current one, the
+ * one that contains the end, and the one that relabelling the intervals removes.
+ */
+const FORECAST_HOURS = 8 * 24 + MAX_ENTRY_AGE_HOURS + 3;
+
+type FetchBatch<Data> = (locations: readonly Location[], model: WeatherModel) => Promise<Data[]>;
+
+export interface OpenMeteoClient {
+  /** Fetches `model` together with the global model, and merges them. */
+  fetchForecasts: FetchBatch<ForecastSeries>;
+  fetchEnsembles: FetchBatch<EnsembleSpread>;
+}
+
+export function createOpenMeteoClient(config: Config, budget: UpstreamBudget): OpenMeteoClient {
+  // The provider runs two calls of a key at once. With one queue for each endpoint, a slow ensemble
+  // cannot occupy both.
+  const queryForecast = createEndpoint(config.OPEN_METEO_FORECAST_URL, config, budget);
+  const queryEnsemble = createEndpoint(config.OPEN_METEO_ENSEMBLE_URL, config, budget);
+  return {
+    fetchForecasts: (locations, model) => {
+      const models = uniq([model.name, GLOBAL_MODEL.name]);
+      return queryForecast({
+        locations,
+        variables: FORECAST_VARIABLES,
+        models,
+        memberCount: models.length,
+        pastHours: PAST_HOURS,
+        forecastHours: FORECAST_HOURS,
+        parseReply: (reply) => mergeModels(reply, models),
+      });
+    },
+    fetchEnsembles: (locations, model) =>
+      queryEnsemble({
+        locations,
+        variables: ENSEMBLE_VARIABLES,
+        models: [model.name],
+        memberCount: ENSEMBLE_MEMBER_COUNT,
+        // It is joined to forecasts that were fetched before or after it.
+        pastHours: PAST_HOURS + MAX_ENTRY_AGE_HOURS,
+        forecastHours: FORECAST_HOURS + MAX_ENTRY_AGE_HOURS,
+        parseReply: computeEnsembleSpread,
+      }),
+  };
+}
