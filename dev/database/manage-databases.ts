@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { escapeIdentifier } from 'pg';
+
+import { buildDatabaseUrl } from './database-url';
+import { runQuery } from './run-query';
+
+/** The database that createdb and dropdb connect to. */
+const MAINTENANCE_DATABASE = 'postgres';
+
+function runMaintenanceQuery(query: string, values?: string[]) {
+  return runQuery(buildDatabaseUrl(MAINTENANCE_DATABASE), query, values);
+}
+
+/** Creates the database unless it exists, and returns its URL. */
+export async function ensureDatabase(name: string): Promise<string> {
+  const rows = await runMaintenanceQuery('SELECT 1 FROM pg_database WHERE datname = $1', [name]);
+  if (rows.length === 0) await runMaintenanceQuery(`CREATE DATABASE ${escapeIdentifier(name)}`);
+  return buildDatabaseUrl(name);
+}
+
+export async function createTemporaryDatabase() {
+  const name = `ridevane_test_${randomUUID().slice(0, 8)}`;
+  return {
+    name,
+    url: await ensureDatabase(name),
+    [Symbol.asyncDispose]: async () => {
+      await runMaintenanceQuery(`DROP DATABASE ${escapeIdentifier(name)}`);
+    },
+  };
+}

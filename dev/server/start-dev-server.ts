@@ -1,0 +1,32 @@
+import cors from 'cors';
+import express from 'express';
+import type { DestinationStream } from 'pino';
+
+import { createApplication } from '../../server/src/application.ts';
+import type { Clock } from '../../server/src/clock.ts';
+import { type Environment, parseConfig } from '../../server/src/config.ts';
+import { type HttpServer, startHttpServer } from '../../server/src/http/http-server.ts';
+import { createLogger } from '../../server/src/logger.ts';
+
+interface DevServerOptions {
+  environment: Environment;
+  clock: Clock;
+  logDestination?: DestinationStream;
+}
+
+/** The server's development entry: the production application, plus CORS for the browser preview. */
+export async function startDevServer(options: DevServerOptions): Promise<HttpServer> {
+  await using resources = new AsyncDisposableStack();
+  const config = parseConfig(options.environment);
+  const logger = createLogger(config.LOG_LEVEL, options.logDestination);
+  const application = await createApplication({ config, logger, clock: options.clock });
+  resources.defer(application.close);
+
+  // eslint-disable-next-line sonarjs/cors -- The preview runs on any host and port, with fake data.
+  const app = express().disable('x-powered-by').use(cors(), application.handler);
+  const server = await startHttpServer(app, { port: config.PORT, host: config.HOST });
+  resources.defer(server.close);
+
+  const startedResources = resources.move();
+  return { port: server.port, close: () => startedResources.disposeAsync() };
+}
