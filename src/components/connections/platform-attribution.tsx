@@ -4,6 +4,7 @@ import type { Ride } from '@/domain/library/ride';
 import type { Route } from '@/domain/library/route';
 import { PLATFORM_NAMES } from '@/utils/connection/platform-names';
 
+import { StravaCredit } from './strava-credit';
 import { Text } from '../ui/text';
 import { TextLink } from '../ui/text-link';
 
@@ -18,11 +19,7 @@ export function PlatformAttribution({ record }: { record: Route | Ride }) {
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-2">
       <TextLink label={`View on ${PLATFORM_NAMES[source]}`} url={url} />
-      {source === 'activity' && (
-        <Text variant="small" color="muted">
-          Powered by Strava
-        </Text>
-      )}
+      {source === 'activity' && <StravaCredit />}
       {isRide && record.deviceName?.startsWith('Garmin') && (
         <Text variant="small" color="muted">
           {record.deviceName}

@@ -1,0 +1,9 @@
+export function createFakeClock(initialNow: number) {
+  let now = initialNow;
+  return {
+    now: () => now,
+    advanceBy: (milliseconds: number) => {
+      now += milliseconds;
+    },
+  };
+}
