@@ -9,14 +9,17 @@ export const PACE_PARAMETERS = ['flatSpeedKmh', 'climbingEffort', 'descentLimitK
 export type PaceParameter = (typeof PACE_PARAMETERS)[number];
 export type Pace = Pick<RiderProfile, PaceParameter>;
 
-const SEARCH_GRIDS = {
-  flatSpeedKmh: { ...PROFILE_RANGES.flatSpeedKmh, step: 0.1 },
-  climbingEffort: { min: 0, max: 30, step: 0.2 },
-  descentLimitKmh: { min: 30, max: DEFAULT_RIDER_PROFILE.descentLimitKmh, step: 1 },
-};
-const MAX_ITERATION_COUNT = 12;
-/** A smaller gain is rounding in the speed solver. Both losses are in seconds. */
-const LOSS_TOLERANCE_S = 0.01;
+/** Each one's search grid, and the sign of the grades that it acts on. */
+const SLOPE_PARAMETERS = [
+  { name: 'climbingEffort', gradeSign: 1, min: 0, max: 30, step: 0.5 },
+  { name: 'descentLimitKmh', gradeSign: -1, min: 30, max: 70, step: 1 },
+] as const;
+type SlopeParameter = (typeof SLOPE_PARAMETERS)[number];
+
+/** The descent limit caps every speed, so it stays this far above the flat speed for tailwinds. */
+const MIN_DESCENT_LIMIT_RATIO = 1.3;
+const MAX_ITERATION_COUNT = 6;
+const FLAT_SPEED_TOLERANCE_KMH = 0.01;
 /** With less than this distance at this grade, a fit would take wind or altimeter noise for hills. */
 const MIN_SLOPE_DISTANCE_M = 1000;
 const MIN_SLOPE_GRADE = 0.025;
@@ -27,61 +30,62 @@ export interface PaceFit {
   fittedParameters: PaceParameter[];
 }
 
-function listFittableParameters(bins: readonly GradeBin[]): PaceParameter[] {
-  const hasSlopes = (sign: number) =>
-    sumDistanceM(bins.filter(({ grade }) => sign * grade >= MIN_SLOPE_GRADE)) >=
-    MIN_SLOPE_DISTANCE_M;
-  const isFittable = {
-    flatSpeedKmh: true,
-    climbingEffort: hasSlopes(1),
-    descentLimitKmh: hasSlopes(-1),
-  };
-  return PACE_PARAMETERS.filter((parameter) => isFittable[parameter]);
+function isFittable({ gradeSign }: SlopeParameter, bins: readonly GradeBin[]): boolean {
+  const slopeBins = bins.filter(({ grade }) => gradeSign * grade >= MIN_SLOPE_GRADE);
+  return sumDistanceM(slopeBins) >= MIN_SLOPE_DISTANCE_M;
 }
 
-/** Tries every grid value of `parameter`. Returns `profile` itself if none lowers the loss. */
-function* minimizeLoss(
+/** Bisects for the flat speed at which the predicted moving time equals the recorded one. */
+function fitFlatSpeed(profile: RiderProfile, bins: readonly GradeBin[]): RiderProfile {
+  const movingTimeS = sumMovingTimeS(bins);
+  let { min, max } = PROFILE_RANGES.flatSpeedKmh;
+  while (max - min > FLAT_SPEED_TOLERANCE_KMH) {
+    const flatSpeedKmh = (min + max) / 2;
+    if (predictMovingTimeS({ ...profile, flatSpeedKmh }, bins) > movingTimeS) min = flatSpeedKmh;
+    else max = flatSpeedKmh;
+  }
+  return { ...profile, flatSpeedKmh: (min + max) / 2 };
+}
+
+/** The squared log error of the time at each grade, weighted by that time. */
+function computeLoss(profile: RiderProfile, bins: readonly GradeBin[]): number {
+  return sumBy(bins, (bin) => {
+    const timeRatio = predictMovingTimeS(profile, [bin]) / bin.movingTimeS;
+    return bin.movingTimeS * Math.log(timeRatio) ** 2;
+  });
+}
+
+/** Tries every grid value, each with its own flat speed. Returns `profile` if none is better. */
+function* fitSlopeParameter(
   profile: RiderProfile,
-  parameter: PaceParameter,
-  computeLoss: (candidate: RiderProfile) => number,
+  bins: readonly GradeBin[],
+  { name, min, max, step }: SlopeParameter,
 ): IncrementalTask<RiderProfile> {
-  const { min, max, step } = SEARCH_GRIDS[parameter];
-  let best = { profile, loss: computeLoss(profile) };
-  for (let value = min; value <= max; value = round(value + step, 1)) {
-    const candidate = { ...profile, [parameter]: value };
-    const loss = computeLoss(candidate);
-    if (loss < best.loss - LOSS_TOLERANCE_S) best = { profile: candidate, loss };
+  let best = { profile, loss: computeLoss(profile, bins) };
+  for (let value: number = min; value <= max; value += step) {
+    const candidate = fitFlatSpeed({ ...profile, [name]: value }, bins);
+    const loss = computeLoss(candidate, bins);
+    const isValid = candidate.descentLimitKmh >= MIN_DESCENT_LIMIT_RATIO * candidate.flatSpeedKmh;
+    if (isValid && loss < best.loss) best = { profile: candidate, loss };
     yield;
   }
   return best.profile;
 }
 
-/**
- * Coordinate descent on the time-weighted squared log error at each grade. It starts from the
- * default pace, so that the same rides always give the same result.
- */
+/** Coordinate descent. It starts from the default pace, so the same rides give the same result. */
 export function* fitPace(
   profile: RiderProfile,
   bins: readonly GradeBin[],
 ): IncrementalTask<PaceFit> {
-  const computeGradeLoss = (candidate: RiderProfile) =>
-    sumBy(bins, (bin) => {
-      const timeRatio = predictMovingTimeS(candidate, [bin]) / bin.movingTimeS;
-      return bin.movingTimeS * Math.log(timeRatio) ** 2;
-    });
-  const computeTotalLoss = (candidate: RiderProfile) =>
-    Math.abs(predictMovingTimeS(candidate, bins) - sumMovingTimeS(bins));
-
-  const fittedParameters = listFittableParameters(bins);
-  let fitted = { ...profile, ...pick(DEFAULT_RIDER_PROFILE, PACE_PARAMETERS) };
+  const parameters = SLOPE_PARAMETERS.filter((parameter) => isFittable(parameter, bins));
+  let fitted = fitFlatSpeed({ ...profile, ...pick(DEFAULT_RIDER_PROFILE, PACE_PARAMETERS) }, bins);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const previous = fitted;
-    for (const parameter of fittedParameters) {
-      fitted = yield* minimizeLoss(fitted, parameter, computeGradeLoss);
-    }
+    for (const parameter of parameters) fitted = yield* fitSlopeParameter(fitted, bins, parameter);
     if (fitted === previous) break;
   }
-  // A fit in log space leaves the total time slightly short, and the total sets the finish time.
-  fitted = yield* minimizeLoss(fitted, 'flatSpeedKmh', computeTotalLoss);
-  return { pace: pick(fitted, PACE_PARAMETERS), fittedParameters };
+  return {
+    pace: { ...pick(fitted, PACE_PARAMETERS), flatSpeedKmh: round(fitted.flatSpeedKmh, 1) },
+    fittedParameters: ['flatSpeedKmh', ...parameters.map(({ name }) => name)],
+  };
 }

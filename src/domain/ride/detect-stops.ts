@@ -1,6 +1,6 @@
 import type { IncrementalTask } from '../incremental-task';
-import { computeDistanceM } from '../route/geodesy';
 import type { TimedPoint } from './timed-points';
+import { computeDistanceM } from '../route/geodesy';
 
 const MIN_STOP_DURATION_S = 60;
 const STOP_RADIUS_M = 25;
@@ -62,18 +62,19 @@ const isSameStop = (first: StopInterval, second: StopInterval) =>
 export function* detectStops(points: readonly TimedPoint[]): IncrementalTask<StopInterval[]> {
   const stops: StopInterval[] = [];
   let previous: StopInterval | undefined;
+  let departureIndex = 0;
   for (let index = 0; index < points.length; index++) {
     if (index % POINTS_PER_STEP === 0) yield;
-    const stop = findStopAt(points, index);
+    const stop = index < departureIndex ? null : findStopAt(points, index);
     if (!stop) continue;
 
+    departureIndex = points.indexOf(stop.departure, index);
     if (previous && isSameStop(previous, stop)) {
       previous.departure = stop.departure;
     } else {
       stops.push(stop);
       previous = stop;
     }
-    index = points.indexOf(stop.departure, index) - 1;
   }
   return stops;
 }

@@ -4,6 +4,7 @@ import type { MeasuredPosition, Position, RouteShape } from '../route/route-geom
 
 /** A route that is prepared for matching against any number of rides. */
 export interface IndexedRoute {
+  points: readonly MeasuredPosition[];
   lineIndex: LineIndex;
   distanceM: number;
   isLoop: boolean;
@@ -16,7 +17,7 @@ interface RouteLine {
 }
 
 export function* indexRoute({ points, distanceM, loop }: RouteLine): IncrementalTask<IndexedRoute> {
-  return { lineIndex: yield* buildLineIndex(points), distanceM, isLoop: loop === 'loop' };
+  return { points, lineIndex: yield* buildLineIndex(points), distanceM, isLoop: loop === 'loop' };
 }
 
 /** The route distance of each pass near `position`, in whole metres so that sums compare exactly. */

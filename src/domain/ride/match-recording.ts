@@ -10,21 +10,21 @@ export const MIN_MATCH_RATIO = 0.8;
 /** Each entry costs one alignment, so this limit keeps the total time linear. */
 const MAX_LOOP_ENTRY_COUNT = 10;
 
+/** Whether any of `pairs` starts at the route distance where one of `previousPairs` ends. */
+function isContinuation(route: IndexedRoute, previousPairs: StretchPair[], pairs: StretchPair[]) {
+  return previousPairs.some(({ routeStartM, routeLengthM }) =>
+    pairs.some((pair) => computeAdvanceM(route, routeStartM, pair.routeStartM) === routeLengthM),
+  );
+}
+
 /** The route distances at which the ride joins a loop early enough to still match it. */
 function listLoopEntries(route: IndexedRoute, pairsByStretch: readonly StretchPair[][]): number[] {
-  const isContinuation = (previous: StretchPair, pair: StretchPair) =>
-    computeAdvanceM(route, previous.routeStartM, pair.routeStartM) === previous.routeLengthM;
-
-  const lastIndex = (1 - MIN_MATCH_RATIO) * pairsByStretch.length;
-  const entriesM: number[] = [];
-  for (const [index, pairs] of pairsByStretch.entries()) {
-    if (index > lastIndex || entriesM.length >= MAX_LOOP_ENTRY_COUNT) break;
-    const previousPairs = pairsByStretch[index - 1] ?? [];
-    const isEntry = (pair: StretchPair) =>
-      !previousPairs.some((previous) => isContinuation(previous, pair));
-    if (pairs.every(isEntry)) entriesM.push(...pairs.map((pair) => pair.routeStartM));
-  }
-  return entriesM.slice(0, MAX_LOOP_ENTRY_COUNT);
+  return pairsByStretch
+    .slice(0, Math.ceil((1 - MIN_MATCH_RATIO) * pairsByStretch.length))
+    .filter((pairs, index) => !isContinuation(route, pairsByStretch[index - 1] ?? [], pairs))
+    .flat()
+    .slice(0, MAX_LOOP_ENTRY_COUNT)
+    .map((pair) => pair.routeStartM);
 }
 
 /**

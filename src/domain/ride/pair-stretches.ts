@@ -1,14 +1,16 @@
 import type { IncrementalTask } from '../incremental-task';
 import { computeAdvanceM, type IndexedRoute, locateOnRoute } from './indexed-route';
 import type { Recording } from './recording';
-import { interpolatePosition } from '../route/geodesy';
+import { computeDistanceM, interpolatePosition } from '../route/geodesy';
 import { PROXIMITY_RADIUS_M } from '../route/line-index';
-import { findEdgeAtDistance } from '../route/point-at-distance';
+import { findEdgeAtDistance, getPositionAtDistance } from '../route/point-at-distance';
 
 const STRETCH_LENGTH_M = 100;
 /** Shorter stretches on a very short ride keep each of them a small part of the whole. */
 const MIN_STRETCH_COUNT = 20;
-const STRETCHES_PER_STEP = 100;
+/** A longer route stretch is a part that the ride cut off, unless it is GPS drift. */
+const MAX_ROUTE_STRETCH_LENGTH_M = STRETCH_LENGTH_M + 2 * PROXIMITY_RADIUS_M;
+const DRIFT_PROBE_FRACTIONS = [0.25, 0.5, 0.75];
 
 /** A stretch of a ride, and a stretch of the route that runs beside it in the same direction. */
 export interface StretchPair {
@@ -35,6 +37,15 @@ function locateBoundary(route: IndexedRoute, recording: Recording, distanceM: nu
   };
 }
 
+/** A route saved from a recording can gain kilometres of GPS drift without leaving a stop. */
+function isDrift({ points, distanceM }: IndexedRoute, startM: number, lengthM: number): boolean {
+  const start = getPositionAtDistance(points, startM);
+  return DRIFT_PROBE_FRACTIONS.every((fraction) => {
+    const probe = getPositionAtDistance(points, (startM + fraction * lengthM) % distanceM);
+    return computeDistanceM(start, probe) <= PROXIMITY_RADIUS_M;
+  });
+}
+
 /** For each pass of the route by `start`, the route stretch to `end` with the closest length. */
 function listPairs(route: IndexedRoute, start: Boundary, end: Boundary): StretchPair[] {
   const rideStartM = start.rideDistanceM;
@@ -48,8 +59,8 @@ function listPairs(route: IndexedRoute, start: Boundary, end: Boundary): Stretch
       const isCloser = Math.abs(advanceM - rideLengthM) < Math.abs(routeLengthM - rideLengthM);
       if (advanceM > 0 && isCloser) routeLengthM = advanceM;
     }
-    // A longer route stretch leaves the radius of the ride, which took a shortcut.
-    if (routeLengthM <= rideLengthM + 2 * PROXIMITY_RADIUS_M) {
+    if (routeLengthM === Infinity) continue;
+    if (routeLengthM <= MAX_ROUTE_STRETCH_LENGTH_M || isDrift(route, routeStartM, routeLengthM)) {
       pairs.push({ rideStartM, rideLengthM, movingTimeS, routeStartM, routeLengthM });
     }
   }
@@ -66,7 +77,7 @@ export function* pairStretches(
   const pairsByStretch: StretchPair[][] = [];
   let start = locateBoundary(route, recording, 0);
   for (let index = 1; index <= stretchCount; index++) {
-    if (index % STRETCHES_PER_STEP === 0) yield;
+    yield;
     const end = locateBoundary(route, recording, Math.round((distanceM * index) / stretchCount));
     pairsByStretch.push(listPairs(route, start, end));
     start = end;

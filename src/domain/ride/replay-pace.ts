@@ -9,7 +9,7 @@ import type { RouteGeometry, Segment } from '../route/route-geometry';
 import { SEGMENT_LENGTH_M } from '../route/segments';
 
 /** Distance covered during a stop or in a GPS jump has no moving time, but a segment needs some. */
-const MAX_SPEED_MS = 120 / 3.6;
+const MIN_SEGMENT_DURATION_S = 0.1;
 
 /** A recording's timing, mapped onto the segments of a route. */
 export interface ReplayPace {
@@ -40,7 +40,7 @@ function computeSegmentDurations(
       timing = timings[++index % timings.length];
     }
   }
-  return timings.map(({ lengthM, durationS }) => Math.max(durationS, lengthM / MAX_SPEED_MS));
+  return timings.map(({ durationS }) => Math.max(durationS, MIN_SEGMENT_DURATION_S));
 }
 
 /** A stop on a detour counts where the ride left the route. One before or after the route is null. */

@@ -1,0 +1,1 @@
+export { LearnPaceScreen as default } from '@/components/learn-pace/learn-pace-screen';

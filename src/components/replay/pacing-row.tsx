@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+
+import type { Ride } from '@/domain/library/ride';
+import type { StoredRouteInputs } from '@/domain/library/route-inputs';
+import { useRides } from '@/hooks/routes/use-rides';
+import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';
+import { formatFullDate } from '@/utils/format-time';
+
+import { ListRow } from '../ui/list-row';
+
+function describePacing(inputs: StoredRouteInputs, ride: Ride | undefined) {
+  if (inputs.isPacingRideUnavailable) {
+    const cause = ride ? 'can’t be replayed right now' : 'was deleted or has expired';
+    return { title: 'Pacing: back on physics', subtitle: `The ride you chose ${cause}.` };
+  }
+  if (!inputs.replayPace) return { title: 'Pacing: physics' };
+  if (inputs.isReversed) {
+    return { title: 'Pacing: physics', subtitle: 'The ride you chose went the other way round.' };
+  }
+  const date = ride ? formatFullDate(ride.startedAt, inputs.geometry.timeZone) : 'a ride';
+  return { title: `Pacing: replay of ${date}` };
+}
+
+/** Shows a route's pacing mode and opens the replay picker. */
+export function PacingRow({ route, inputs }: Pick<ReadyRouteInputs, 'route' | 'inputs'>) {
+  const router = useRouter();
+  const ride = useRides().data?.find(({ id }) => id === route.pacingRideId);
+  return (
+    <ListRow
+      {...describePacing(inputs, ride)}
+      icon={inputs.replayPace && !inputs.isReversed ? 'replay' : 'speed'}
+      onPress={() => router.navigate(`/route/${route.id}/replay`)}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+
+import type { RouteChanges } from '@/domain/library/route';
+import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';
+import { useUpdateRoute } from '@/hooks/routes/use-update-route';
+import { useUnits } from '@/hooks/units/use-units';
+import { formatSpeedKmh } from '@/utils/units/format-measurement';
+
+import { MatchingRideList } from './matching-ride-list';
+import { PacingOption } from './pacing-option';
+import { Banner } from '../ui/banner';
+import { Card } from '../ui/card';
+import { playSelectionHaptic } from '../ui/haptics';
+import { Screen } from '../ui/screen';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
+import { showToast } from '../ui/toast';
+
+function showSaveError() {
+  showToast({ tone: 'danger', message: 'The pacing could not be saved. Try again.' });
+}
+
+export function ReplayPickerScreen({ routeInputs }: { routeInputs: ReadyRouteInputs }) {
+  const { route, inputs } = routeInputs;
+  const router = useRouter();
+  const units = useUnits();
+  const { mutate: updateRoute, isPending, isSuccess } = useUpdateRoute(route.id);
+  const selectedRideId = inputs.replayPace && !inputs.isReversed ? route.pacingRideId : null;
+
+  function returnToVerdict() {
+    if (router.canGoBack()) router.back();
+    else router.replace(`/route/${route.id}`);
+  }
+
+  function savePacing(changes: RouteChanges) {
+    if (isPending || isSuccess) return;
+    playSelectionHaptic();
+    updateRoute(changes, { onSuccess: returnToVerdict, onError: showSaveError });
+  }
+
+  return (
+    <Screen>
+      <View className="gap-1">
+        <Text variant="label" color="muted" numberOfLines={1}>
+          {route.name}
+        </Text>
+        <Text>Your pace decides where you are when the weather turns.</Text>
+      </View>
+      <Card>
+        <PacingOption
+          isSelected={selectedRideId === null}
+          onSelect={() => savePacing({ pacingRideId: null })}
+        >
+          <Text variant="subheading">Physics</Text>
+          <Text variant="small" color="muted">
+            {`Worked out from your ${formatSpeedKmh(inputs.profile.flatSpeedKmh, units, 1)} on the flat, the hills and the forecast wind.`}
+          </Text>
+        </PacingOption>
+      </Card>
+      <Section
+        title="Replay a ride"
+        footnote="A replay keeps the speed and stops of that ride, whatever the wind."
+      >
+        {route.isReversed && (
+          <Banner
+            icon="reverse"
+            message="You have this loop reversed. Choosing a ride turns it back to its saved direction."
+          />
+        )}
+        <MatchingRideList
+          route={route}
+          geometry={inputs.geometry}
+          selectedRideId={selectedRideId}
+          onSelect={(pacingRideId) => savePacing({ pacingRideId, isReversed: false })}
+        />
+      </Section>
+    </Screen>
+  );
+}

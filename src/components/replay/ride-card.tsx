@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import type { MatchingRide } from '@/hooks/rides/use-matching-rides';
+import { useUnits } from '@/hooks/units/use-units';
+import { formatDuration, formatFullDate, formatWeekday } from '@/utils/format-time';
+import { describeRecordedStops } from '@/utils/ride/describe-recorded-stops';
+import { formatDistance, formatSpeedMs } from '@/utils/units/format-measurement';
+
+import { DeleteRideButton } from './delete-ride-button';
+import { PacingOption } from './pacing-option';
+import { StopStrip } from './stop-strip';
+import { PlatformAttribution } from '../connections/platform-attribution';
+import { Card } from '../ui/card';
+import { Text } from '../ui/text';
+
+interface RideCardProps extends MatchingRide {
+  timeZone: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function RideCard({ ride, stops, timeZone, isSelected, onSelect }: RideCardProps) {
+  const units = useUnits();
+  const date = formatFullDate(ride.startedAt, timeZone);
+  const figures = [
+    formatDuration(ride.elapsedTimeS),
+    formatDistance(ride.distanceM, units),
+    formatSpeedMs(ride.distanceM / ride.movingTimeS, units),
+  ];
+  return (
+    <Card>
+      <PacingOption isSelected={isSelected} isDisabled={stops === null} onSelect={onSelect}>
+        <View className="pr-8">
+          <Text variant="subheading">{`${formatWeekday(ride.startedAt, timeZone, 'short')} ${date}`}</Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {ride.name}
+          </Text>
+        </View>
+        <Text variant="bodyStrong">{figures.join(' · ')}</Text>
+        {stops && stops.length > 0 && <StopStrip stops={stops} distanceM={ride.distanceM} />}
+        <Text variant="small" color={stops ? 'muted' : 'danger'}>
+          {stops
+            ? describeRecordedStops(stops, units)
+            : 'This ride can’t be read. Delete it and import its file again.'}
+        </Text>
+      </PacingOption>
+      {/* A platform ride has no delete button, because the next sync would bring it back. */}
+      {ride.source === 'file' ? (
+        <View className="absolute right-1.5 top-1.5">
+          <DeleteRideButton rideId={ride.id} date={date} />
+        </View>
+      ) : (
+        <View className="border-t border-divider px-4">
+          <PlatformAttribution record={ride} />
+        </View>
+      )}
+    </Card>
+  );
+}
