@@ -5,7 +5,7 @@ import type { Environment } from '../../server/src/config.ts';
 import { SetupError } from '../stack/setup-error';
 
 /** Debian's default, then that of Homebrew and Postgres.app. */
-// eslint-disable-next-line sonarjs/publicly-writable-directories -- Nothing is written there.
+
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'] as const;
 
 function findSocketDirectory(port = '5432'): string {

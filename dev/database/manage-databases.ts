@@ -22,9 +22,8 @@ export async function ensureDatabase(name: string): Promise<string> {
 export async function createTemporaryDatabase() {
   const name = `ridevane_test_${randomUUID().slice(0, 8)}`;
   return {
-    name,
     url: await ensureDatabase(name),
-    [Symbol.asyncDispose]: async () => {
+    drop: async () => {
       await runMaintenanceQuery(`DROP DATABASE ${escapeIdentifier(name)}`);
     },
   };

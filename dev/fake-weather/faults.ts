@@ -15,8 +15,8 @@ export const FAULTS = {
     const text = `${body.slice(0, body.length / 2)}Unexpected error while streaming data: timeout`;
     response.type('json').write(text, () => response.destroy());
   },
-  'connection-reset': (response) => void response.destroy(),
+  'connection-reset': (response) => response.destroy(),
   unresponsive: () => undefined,
-} satisfies Record<string, (response: Response, body: string) => void>;
+} satisfies Record<string, (response: Response, body: string) => unknown>;
 
 export type FaultName = keyof typeof FAULTS;

@@ -41,7 +41,10 @@ export async function startFakeWeather(clock: Clock, scenario: ScenarioName = 'c
     calls.push({ endpoint, locationCount, weight, concurrency: openResponses.size });
     await delay(behavior.latencyMilliseconds);
 
-    if (behavior.scenario === 'outage') return FAULTS.overloaded(response);
+    if (behavior.scenario === 'outage') {
+      FAULTS.overloaded(response);
+      return;
+    }
     const reply = buildReply(query, WEATHER_SCENARIOS[behavior.scenario], clock.now());
     const fault = behavior.faults[endpoint];
     if (fault) FAULTS[fault](response, JSON.stringify(reply));
@@ -72,6 +75,9 @@ export async function startFakeWeather(clock: Clock, scenario: ScenarioName = 'c
   return {
     behavior,
     calls,
+    /** The location count of each call to `endpoint`, in order. */
+    getLocationCounts: (endpoint: Endpoint) =>
+      calls.filter((call) => call.endpoint === endpoint).map((call) => call.locationCount),
     getTotalWeight: () =>
       round(
         sumBy(calls, (call) => call.weight),

@@ -24,6 +24,14 @@ export interface BackendOptions {
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
+async function prepareDatabase(options: BackendOptions, resources: AsyncDisposableStack) {
+  if (options.environment?.DATABASE_URL) return options.environment.DATABASE_URL;
+  if (options.databaseName) return ensureDatabase(options.databaseName);
+  const { url, drop } = await createTemporaryDatabase();
+  resources.defer(drop);
+  return url;
+}
+
 /** Starts the real server on PostgreSQL, with fakes of the services that it calls. */
 export async function startBackend(options: BackendOptions = {}) {
   const {
@@ -35,10 +43,7 @@ export async function startBackend(options: BackendOptions = {}) {
     logDestination,
   } = options;
   await using resources = new AsyncDisposableStack();
-  const databaseUrl =
-    databaseName === undefined
-      ? resources.use(await createTemporaryDatabase()).url
-      : await ensureDatabase(databaseName);
+  const databaseUrl = await prepareDatabase(options, resources);
   const weather = await startFakeWeather(clock, weatherScenario);
   resources.defer(weather.close);
   const host = lanHost === undefined ? '127.0.0.1' : '0.0.0.0';

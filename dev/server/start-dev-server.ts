@@ -22,7 +22,6 @@ export async function startDevServer(options: DevServerOptions): Promise<HttpSer
   const application = await createApplication({ config, logger, clock: options.clock });
   resources.defer(application.close);
 
-  // eslint-disable-next-line sonarjs/cors -- The preview runs on any host and port, with fake data.
   const app = express().disable('x-powered-by').use(cors(), application.handler);
   const server = await startHttpServer(app, { port: config.PORT, host: config.HOST });
   resources.defer(server.close);

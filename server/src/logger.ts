@@ -13,7 +13,7 @@ function serializeError(error: unknown): object {
     code: 'code' in error ? error.code : undefined,
     ...(error instanceof ApiError
       ? { message: error.message }
-      : { stack: error.stack?.replace(error.message, '') }),
+      : { stack: error.stack?.split('\n').filter((line) => line.startsWith('    at ')) }),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
-import { type DataSource, In, LessThanOrEqual, MoreThan } from 'typeorm';
+import { In, LessThanOrEqual, MoreThan } from 'typeorm';
 
 import { type Clock, MILLISECONDS_PER_HOUR } from '../clock.ts';
-import { throwDatabaseError } from '../database/database.ts';
+import type { Database } from '../database/database.ts';
 import { cachedCellEntity, type Dataset } from '../database/entities.ts';
 
 /** How long an entry can stand in for a failed provider call. After that it is deleted. */
@@ -21,21 +21,23 @@ export interface CellStore {
   deleteExpired: () => Promise<void>;
 }
 
-export function createCellStore(dataSource: DataSource, clock: Clock): CellStore {
-  const repository = dataSource.getRepository(cachedCellEntity);
+export function createCellStore(database: Database, clock: Clock): CellStore {
   const getExpiryCutoff = () => new Date(clock.now() - MAX_ENTRY_AGE_HOURS * MILLISECONDS_PER_HOUR);
   return {
-    read: (dataset, cellKeys) =>
-      repository
-        .findBy({ dataset, cellKey: In(cellKeys), fetchedAt: MoreThan(getExpiryCutoff()) })
-        .catch(throwDatabaseError),
+    read: (dataset, cellKeys) => {
+      const where = { dataset, cellKey: In(cellKeys), fetchedAt: MoreThan(getExpiryCutoff()) };
+      return database.run((manager) => manager.findBy(cachedCellEntity, where));
+    },
     write: async (dataset, entries) => {
       // One lock order prevents a deadlock between instances that write overlapping cells.
       const rows = sortBy(entries, ['cellKey']).map((entry) => ({ dataset, ...entry }));
-      await repository.upsert(rows, ['dataset', 'cellKey']);
+      await database.run((manager) =>
+        manager.upsert(cachedCellEntity, rows, ['dataset', 'cellKey']),
+      );
     },
     deleteExpired: async () => {
-      await repository.delete({ fetchedAt: LessThanOrEqual(getExpiryCutoff()) });
+      const where = { fetchedAt: LessThanOrEqual(getExpiryCutoff()) };
+      await database.run((manager) => manager.delete(cachedCellEntity, where));
     },
   };
 }

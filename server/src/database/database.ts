@@ -1,5 +1,6 @@
+import type { Client } from 'pg';
 import type { Logger } from 'pino';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 
 import { cachedCellEntity, upstreamUsageEntity } from './entities.ts';
 import { CreateTables1799280000000 } from './migrations/1799280000000-create-tables.ts';
@@ -10,7 +11,15 @@ const MIGRATION_LOCK_ID = 1;
 const CONNECT_TIMEOUT_MILLISECONDS = 4000;
 const QUERY_TIMEOUT_MILLISECONDS = 4000;
 
-export function throwDatabaseError(cause: unknown): never {
+type Operation<Result> = (manager: EntityManager) => Promise<Result>;
+
+export interface Database {
+  /** Rejects with a 503 ApiError when `operation` fails. */
+  run: <Result>(operation: Operation<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+function throwDatabaseError(cause: unknown): never {
   throw new ApiError(503, 'database_unavailable', 'The database is unavailable.', { cause });
 }
 
@@ -33,20 +42,34 @@ async function runMigrations(url: string) {
   }
 }
 
-/** Migrates the database and opens a pool, which replaces broken connections by itself. */
-export async function openDatabase(url: string, logger: Logger): Promise<DataSource> {
+async function runOperation<Result>(dataSource: DataSource, operation: Operation<Result>) {
+  const queryRunner = dataSource.createQueryRunner();
+  const connection = (await queryRunner.connect()) as Client;
+  try {
+    return await operation(queryRunner.manager);
+  } catch (error) {
+    // After a query timeout the pool would reuse the connection, which may never answer again.
+    await connection.end();
+    throw error;
+  } finally {
+    await queryRunner.release();
+  }
+}
+
+/** Migrates the database and opens a connection pool, which reconnects after an outage. */
+export async function openDatabase(url: string, logger: Logger): Promise<Database> {
   await runMigrations(url).catch(throwDatabaseError);
   const dataSource = new DataSource({
     type: 'postgres',
     url,
     entities: [cachedCellEntity, upstreamUsageEntity],
     connectTimeoutMS: CONNECT_TIMEOUT_MILLISECONDS,
-    extra: { query_timeout: QUERY_TIMEOUT_MILLISECONDS, keepAlive: true },
+    extra: { query_timeout: QUERY_TIMEOUT_MILLISECONDS },
     poolErrorHandler: (error: unknown) => logger.warn({ error }, 'A database connection broke.'),
   });
-  return dataSource.initialize().catch(throwDatabaseError);
-}
-
-export async function checkDatabase(dataSource: DataSource): Promise<void> {
-  await dataSource.query('SELECT 1').catch(throwDatabaseError);
+  await dataSource.initialize().catch(throwDatabaseError);
+  return {
+    run: (operation) => runOperation(dataSource, operation).catch(throwDatabaseError),
+    close: () => dataSource.destroy(),
+  };
 }

@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-unsafe-class-instance-assignment -- TypeORM declares its options as a class, but takes a literal. */
 import { EntitySchema } from 'typeorm';
 
 export type Dataset = 'forecast' | 'ensemble';

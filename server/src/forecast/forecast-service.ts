@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { buildSamples } from './build-samples.ts';
 import { type CacheDependencies, createCellCache } from '../cache/cell-cache.ts';
-import { type Cell, getEnsembleCell, getForecastCell } from '../cache/grid.ts';
+import { getEnsembleCell, getForecastCell } from '../cache/grid.ts';
 import { shareConcurrentLoads } from '../cache/share-concurrent-loads.ts';
 import { ENSEMBLE_MODEL, selectModel } from '../open-meteo/models.ts';
 import type { OpenMeteoClient } from '../open-meteo/open-meteo-client.ts';
@@ -53,7 +53,7 @@ export function createForecastService(
     sizeCalculation: ({ json }) => json.length,
   });
 
-  const loadForecastJson = shareConcurrentLoads(async (cell: Cell) => {
+  const loadForecastJson = shareConcurrentLoads(async (cell) => {
     const [series, spread] = await Promise.all([
       loadSeries(cell),
       // The forecast is useful without its spread.

@@ -1,3 +1,5 @@
+import type { Response } from 'express';
+
 interface ApiErrorOptions extends ErrorOptions {
   retryAfterS?: number;
 }
@@ -17,4 +19,11 @@ export class ApiError extends Error {
     this.code = code;
     this.retryAfterS = options.retryAfterS;
   }
+}
+
+/** Does nothing if the response has started, as after a response timeout. */
+export function sendError(response: Response, { status, code, message, retryAfterS }: ApiError) {
+  if (response.headersSent) return;
+  if (retryAfterS !== undefined) response.set('Retry-After', String(retryAfterS));
+  response.status(status).json({ error: { code, message } });
 }

@@ -2,7 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-import { ApiError } from './api-error.ts';
+import { ApiError, sendError } from './api-error.ts';
 import { MAX_BODY_BYTES } from './request-body.ts';
 
 /** Express and its body parser mark an error that the client caused with a 4xx status. */
@@ -21,14 +21,11 @@ function toApiError(error: unknown): ApiError {
   return new ApiError(500, 'internal_error', 'Internal server error.', { cause: error });
 }
 
+/** Never passes an error on, because Express's default handler would print it unfiltered. */
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express identifies an error handler by its four parameters.
   return (thrownError: unknown, _request, response, _next) => {
-    // Express's default handler would print the unfiltered error, so it is never called.
-    if (response.headersSent) return;
     const error = toApiError(thrownError);
     if (error.status >= 500) logger.error({ error }, 'Request failed.');
-    if (error.retryAfterS !== undefined) response.set('Retry-After', String(error.retryAfterS));
-    response.status(error.status).json({ error: { code: error.code, message: error.message } });
+    sendError(response, error);
   };
 }

@@ -16,7 +16,7 @@ const RESPONSE_TIMEOUT_MILLISECONDS = 9000;
 interface ExpressAppOptions {
   config: Config;
   logger: Logger;
-  checkReadiness: () => Promise<void>;
+  checkReadiness: () => Promise<unknown>;
   routersByPath: Record<string, Router>;
 }
 

@@ -1,47 +1,32 @@
-import type { Location } from '@ridevane/api-schema/forecast';
 import axios from 'axios';
 import pLimit from 'p-limit';
 
 import { createProviderError, isUnbilledFailure } from './provider-error.ts';
-import { type LocationReply, replySchema } from './reply-schema.ts';
+import { buildParameters, computeWeightedCalls, type Query } from './query.ts';
+import { replySchema } from './reply-schema.ts';
 import type { UpstreamBudget } from './upstream-budget.ts';
+import type { Clock } from '../clock.ts';
 import type { Config } from '../config.ts';
 
 const MAX_REPLY_BYTES = 10_000_000;
-/** Up to 14 days, the provider counts one call for each location and ten columns, at least one. */
-const COLUMNS_PER_WEIGHTED_CALL = 10;
 
-interface Query<Data> {
-  locations: readonly Location[];
-  variables: readonly string[];
-  models: string[];
-  /** Summed over `models`. A deterministic model has one. */
-  memberCount: number;
-  pastHours: number;
-  forecastHours: number;
-  parseReply: (reply: LocationReply) => Data;
+interface EndpointOptions {
+  url: string;
+  /** For how long calls fail without being sent, after one that was billed but gave no data. */
+  cooldownMilliseconds?: number;
 }
 
-function computeWeightedCalls({ locations, variables, memberCount }: Query<unknown>): number {
-  const columnCount = Math.max(COLUMNS_PER_WEIGHTED_CALL, variables.length * memberCount);
-  return (locations.length * columnCount) / COLUMNS_PER_WEIGHTED_CALL;
-}
-
-function buildParameters(query: Query<unknown>) {
-  return {
-    latitude: query.locations.map(({ lat }) => lat).join(','),
-    longitude: query.locations.map(({ lon }) => lon).join(','),
-    hourly: query.variables.join(','),
-    models: query.models.join(','),
-    wind_speed_unit: 'ms',
-    timeformat: 'unixtime',
-    past_hours: query.pastHours,
-    forecast_hours: query.forecastHours,
-  };
+export interface EndpointDependencies {
+  config: Config;
+  budget: UpstreamBudget;
+  clock: Clock;
 }
 
 /** Returns a function that queries one Open-Meteo URL within the budget, concurrency and timeout. */
-export function createEndpoint(url: string, config: Config, budget: UpstreamBudget) {
+export function createEndpoint(
+  { url, cooldownMilliseconds = 0 }: EndpointOptions,
+  { config, budget, clock }: EndpointDependencies,
+) {
   const limitConcurrency = pLimit(config.OPEN_METEO_CONCURRENCY_PER_ENDPOINT);
   const http = axios.create({
     // A header, because proxies and the provider log URLs.
@@ -50,7 +35,10 @@ export function createEndpoint(url: string, config: Config, budget: UpstreamBudg
     maxRedirects: 0,
   });
 
+  let cooldown: { endAt: number; error: Error } | null = null;
+
   return async <Data>(query: Query<Data>): Promise<Data[]> => {
+    if (cooldown && clock.now() < cooldown.endAt) throw cooldown.error;
     const reservation = await budget.reserve(computeWeightedCalls(query));
     // Started before queueing, so that time in the queue counts.
     const signal = AbortSignal.timeout(config.OPEN_METEO_TIMEOUT_MILLISECONDS);
@@ -66,9 +54,11 @@ export function createEndpoint(url: string, config: Config, budget: UpstreamBudg
       }
       return replies.map((reply) => query.parseReply(reply));
     } catch (error) {
+      const providerError = createProviderError(error);
       // Without the refund, retries during an outage would exhaust the budget.
       if (!call.isSent || isUnbilledFailure(error)) await reservation.refund();
-      throw createProviderError(error);
+      else cooldown = { endAt: clock.now() + cooldownMilliseconds, error: providerError };
+      throw providerError;
     }
   };
 }

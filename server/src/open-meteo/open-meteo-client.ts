@@ -1,7 +1,7 @@
 import type { Location } from '@ridevane/api-schema/forecast';
 import { uniq } from 'es-toolkit';
 
-import { createEndpoint } from './endpoint.ts';
+import { createEndpoint, type EndpointDependencies } from './endpoint.ts';
 import {
   computeEnsembleSpread,
   ENSEMBLE_VARIABLES,
@@ -9,9 +9,8 @@ import {
 } from './ensemble-spread.ts';
 import { FORECAST_VARIABLES, type ForecastSeries, mergeModels } from './merge-models.ts';
 import { ENSEMBLE_MEMBER_COUNT, GLOBAL_MODEL, type WeatherModel } from './models.ts';
-import type { UpstreamBudget } from './upstream-budget.ts';
 import { MAX_ENTRY_AGE_HOURS } from '../cache/cell-store.ts';
-import type { Config } from '../config.ts';
+import { MILLISECONDS_PER_MINUTE } from '../clock.ts';
 
 const PAST_HOURS = 3;
 /**
@@ -19,6 +18,8 @@ const PAST_HOURS = 3;
  * one that contains the end, and the one that relabelling the intervals removes.
  */
 const FORECAST_HOURS = 8 * 24 + MAX_ENTRY_AGE_HOURS + 3;
+/** Keeps an unresponsive ensemble from delaying every request and spending the forecasts' budget. */
+const ENSEMBLE_COOLDOWN_MILLISECONDS = MILLISECONDS_PER_MINUTE;
 
 type FetchBatch<Data> = (locations: readonly Location[], model: WeatherModel) => Promise<Data[]>;
 
@@ -28,11 +29,15 @@ export interface OpenMeteoClient {
   fetchEnsembles: FetchBatch<EnsembleSpread>;
 }
 
-export function createOpenMeteoClient(config: Config, budget: UpstreamBudget): OpenMeteoClient {
+export function createOpenMeteoClient(dependencies: EndpointDependencies): OpenMeteoClient {
+  const { config } = dependencies;
   // The provider runs two calls of a key at once. With one queue for each endpoint, a slow ensemble
   // cannot occupy both.
-  const queryForecast = createEndpoint(config.OPEN_METEO_FORECAST_URL, config, budget);
-  const queryEnsemble = createEndpoint(config.OPEN_METEO_ENSEMBLE_URL, config, budget);
+  const queryForecast = createEndpoint({ url: config.OPEN_METEO_FORECAST_URL }, dependencies);
+  const queryEnsemble = createEndpoint(
+    { url: config.OPEN_METEO_ENSEMBLE_URL, cooldownMilliseconds: ENSEMBLE_COOLDOWN_MILLISECONDS },
+    dependencies,
+  );
   return {
     fetchForecasts: (locations, model) => {
       const models = uniq([model.name, GLOBAL_MODEL.name]);

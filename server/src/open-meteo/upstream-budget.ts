@@ -1,7 +1,7 @@
-import { type DataSource, LessThan } from 'typeorm';
+import { LessThan } from 'typeorm';
 
 import { type Clock, MILLISECONDS_PER_DAY } from '../clock.ts';
-import { throwDatabaseError } from '../database/database.ts';
+import type { Database } from '../database/database.ts';
 import { upstreamUsageEntity } from '../database/entities.ts';
 import { ApiError } from '../http/api-error.ts';
 
@@ -31,18 +31,17 @@ function formatUtcDay(time: number): string {
 }
 
 export function createUpstreamBudget(
-  dataSource: DataSource,
+  database: Database,
   clock: Clock,
   dailyLimit: number,
 ): UpstreamBudget {
-  const repository = dataSource.getRepository(upstreamUsageEntity);
   return {
     reserve: async (weightedCalls) => {
       const now = clock.now();
       const day = formatUtcDay(now);
-      const rows = await dataSource
-        .query<unknown[]>(RESERVE_QUERY, [day, weightedCalls, dailyLimit])
-        .catch(throwDatabaseError);
+      const rows = await database.run((manager) =>
+        manager.query<unknown[]>(RESERVE_QUERY, [day, weightedCalls, dailyLimit]),
+      );
       if (rows.length === 0) {
         const message = `The daily budget of ${dailyLimit} weighted upstream calls is exhausted.`;
         const retryAfterS = Math.ceil((MILLISECONDS_PER_DAY - (now % MILLISECONDS_PER_DAY)) / 1000);
@@ -50,15 +49,17 @@ export function createUpstreamBudget(
       }
       return {
         refund: async () => {
-          await repository
-            .decrement({ day }, 'weightedCalls', weightedCalls)
-            .catch(throwDatabaseError);
+          await database.run((manager) =>
+            manager.decrement(upstreamUsageEntity, { day }, 'weightedCalls', weightedCalls),
+          );
         },
       };
     },
     deleteExpired: async () => {
       const oldestDay = formatUtcDay(clock.now() - USAGE_RETENTION_DAYS * MILLISECONDS_PER_DAY);
-      await repository.delete({ day: LessThan(oldestDay) });
+      await database.run((manager) =>
+        manager.delete(upstreamUsageEntity, { day: LessThan(oldestDay) }),
+      );
     },
   };
 }
