@@ -1,3 +1,4 @@
+import { type IncrementalTask, runToCompletion } from '../incremental-task';
 import { createElevationSmoother } from './elevation';
 import { computeBearingDeg } from './geodesy';
 import { getPointAtDistance } from './point-at-distance';
@@ -5,8 +6,9 @@ import type { RouteGeometry, Segment } from './route-geometry';
 
 export const SEGMENT_LENGTH_M = 100;
 const GRADE_WINDOW_M = 500;
+const SEGMENTS_PER_STEP = 500;
 
-export function splitIntoSegments({ points, distanceM }: RouteGeometry): Segment[] {
+export function* buildSegments({ points, distanceM }: RouteGeometry): IncrementalTask<Segment[]> {
   const getSmoothedElevationM = createElevationSmoother(points, GRADE_WINDOW_M);
   const segments: Segment[] = [];
   let start = getPointAtDistance(points, 0);
@@ -27,6 +29,11 @@ export function splitIntoSegments({ points, distanceM }: RouteGeometry): Segment
     });
     start = end;
     smoothedStartM = smoothedEndM;
+    if (segments.length % SEGMENTS_PER_STEP === 0) yield;
   }
   return segments;
 }
+
+/** `buildSegments` in one blocking call. */
+export const splitIntoSegments = (geometry: RouteGeometry) =>
+  runToCompletion(buildSegments(geometry));
