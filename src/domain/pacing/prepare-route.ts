@@ -1,4 +1,4 @@
-import { sortBy, uniq, windowed } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { computeSpeedMs, createPaceModel, createPowerBalance, type PaceModel } from './pace-model';
 import { findBoundarySegmentIndex, getTurnDistanceM, prepareStops } from './prepare-stops';
@@ -39,13 +39,14 @@ export function* prepareRoute(inputs: PassageInputs): IncrementalTask<PreparedRo
   const assignments = assignLocations(savedSegments, inputs.forecast, isReversed);
   const stops = prepareStops(geometry, inputs);
   const model = createPaceModel(inputs.profile);
-  const boundaries = sortBy([...assignments, ...stops], ['segmentIndex']).map(
-    ({ segmentIndex }) => segmentIndex,
-  );
+  const startIndexes = uniq([...assignments, ...stops].map(({ segmentIndex }) => segmentIndex))
+    .filter((index) => index < segments.length)
+    .sort((first, second) => first - second);
 
   const sections: RouteSection[] = [];
-  for (const [startIndex = 0, endIndex] of windowed(uniq([...boundaries, segments.length]), 2)) {
+  for (const [sectionIndex, startIndex] of startIndexes.entries()) {
     yield;
+    const endIndex = startIndexes[sectionIndex + 1] ?? segments.length;
     const forecast = assignments.findLast((entry) => entry.segmentIndex <= startIndex)?.forecast;
     const durationsS = replayPace?.segmentDurationsS.slice(startIndex, endIndex);
     sections.push({

@@ -36,6 +36,14 @@ export function compareStarts(first: StartSummary, second: StartSummary): number
   return compareQuality(first, second) || first.startAt - second.startAt;
 }
 
+function findBestStart(summaries: StartSummary[]): StartSummary | null {
+  let best: StartSummary | null = null;
+  for (const summary of summaries) {
+    if (!best || compareStarts(summary, best) < 0) best = summary;
+  }
+  return best;
+}
+
 function listEligibleStarts(route: ScoredRoute, { now, ridingHours }: StartCriteria) {
   return route.summaries.filter(
     (summary) =>
@@ -52,15 +60,7 @@ export function selectChips(route: ScoredRoute, criteria: StartCriteria): StartS
     listEligibleStarts({ ...route, summaries }, criteria),
     ({ startAt }) => getLocalTime(startAt, route.timeZone).epochDay,
   );
-  return Object.values(summariesByDay).flatMap((daySummaries) => findBest(daySummaries) ?? []);
-}
-
-function findBest(summaries: StartSummary[]): StartSummary | null {
-  let best: StartSummary | null = null;
-  for (const summary of summaries) {
-    if (!best || compareStarts(summary, best) < 0) best = summary;
-  }
-  return best;
+  return Object.values(summariesByDay).flatMap((daySummaries) => findBestStart(daySummaries) ?? []);
 }
 
 export function selectBestRide<Route extends ScoredRoute>(
@@ -69,7 +69,7 @@ export function selectBestRide<Route extends ScoredRoute>(
 ): BestRide<Route> {
   const [best] = routes
     .flatMap((route) => {
-      const summary = findBest(listEligibleStarts(route, criteria));
+      const summary = findBestStart(listEligibleStarts(route, criteria));
       return summary ? { route, summary } : [];
     })
     .sort(

@@ -35,8 +35,8 @@ export function listCappedConditions(
   deductions: Deduction[],
   figures: RideFigures,
 ): CappedCondition[] {
-  return deductions.flatMap(({ factor, points, maxPoints }) => {
-    if (points < maxPoints || factor === 'gust' || factor === 'certainty') return [];
-    return factor === 'temp' ? classifyDiscomfort(figures) : factor;
-  });
+  return deductions
+    .filter(({ points, maxPoints }) => points === maxPoints)
+    .map(({ factor }) => (factor === 'temp' ? classifyDiscomfort(figures) : factor))
+    .filter((condition) => condition !== 'gust' && condition !== 'certainty');
 }

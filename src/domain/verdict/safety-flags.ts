@@ -52,6 +52,6 @@ export function locateFlags(conditions: SegmentConditions[]): SafetyFlag[] {
   return FLAG_RULES.flatMap(({ kind, isRaised }) => {
     const extent = findExtent(conditions, isRaised);
     if (!extent) return [];
-    return { kind, ...extent, hasIceRisk: kind === 'freeze' && conditions.some(hasIceRisk) };
+    return [{ kind, ...extent, hasIceRisk: kind === 'freeze' && conditions.some(hasIceRisk) }];
   });
 }

@@ -27,8 +27,10 @@ function getStrength(wind: HalfWind): Strength {
 /** "a 19 km/h headwind". */
 function nameWind(wind: HalfWind, units: Units): string {
   if (wind.kind === 'calm') return 'hardly any wind';
-  const noun = wind.kind === 'mixed' ? 'wind from all sides' : wind.kind;
-  return addArticle(`${formatSpeedMs(getNamedSpeedMs(wind), units)} ${noun}`);
+  const speed = formatSpeedMs(getNamedSpeedMs(wind), units);
+  return wind.kind === 'mixed'
+    ? `a mix of ${speed} headwinds and tailwinds`
+    : addArticle(`${speed} ${wind.kind}`);
 }
 
 /** Both halves as one, when they have the same kind of wind. */

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+
+import { METRIC_UNITS } from '@/domain/units/units';
+import { evaluateScenario } from '@dev/fixtures/ride-scenario';
+
+import { describeCrosswind, describeHalfWind, describeWindCost, getHalfLabels } from './wind-text';
+
+test('a one-way route has halves where a closed one has out and back', () => {
+  expect(getHalfLabels('oneway')).toEqual({ out: 'First half', back: 'Second half' });
+  expect(getHalfLabels('loop')).toEqual({ out: 'Out', back: 'Back' });
+});
+
+test.each([
+  ['headwind', '11 km/h'],
+  ['crosswind', '14 km/h'],
+  ['mixed', '18 km/h'],
+] as const)('a half of the kind %s shows the speed of that component', (kind, expected) => {
+  const wind = { kind, tailwindMs: -3, crosswindMs: 4, windMs: 5 };
+  expect(describeHalfWind(wind, METRIC_UNITS).speed).toBe(expected);
+});
+
+test.each([
+  [720, 'The wind costs you 12 min compared with still air.'],
+  [-300, 'The wind saves you 5 min compared with still air.'],
+  [59, null],
+  [null, null],
+])('a wind cost of %s s reads: %s', (windCostS, expected) => {
+  expect(describeWindCost({ ...evaluateScenario().verdict, windCostS })).toBe(expected);
+});
+
+test('a crosswind names its strength, side, length, start and gusts', () => {
+  const extent = { fromM: 12_000, toM: 15_500, fromAt: 0, toAt: 0 };
+  const stretch = { ...extent, maxCrosswindMs: 7.5, maxGustMs: 15, side: 'left' } as const;
+  expect(describeCrosswind(stretch, METRIC_UNITS)).toBe(
+    'Crosswind of up to 27 km/h from your left for 3.5 km after km 12, gusting 54 km/h.',
+  );
+});
