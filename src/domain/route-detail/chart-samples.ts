@@ -4,6 +4,8 @@ import type { ValueRange } from '../forecast/read-weather';
 import type { IncrementalTask } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import type { RoutePoint } from '../route/route-geometry';
+import { measureHalfWind } from '../verdict/half-wind';
+import type { HalfWind } from '../verdict/verdict';
 
 /** About one sample for every 4 pt of a phone's width. */
 const MAX_SAMPLE_COUNT = 80;
@@ -14,10 +16,8 @@ const MAX_SAMPLE_COUNT = 80;
  */
 export interface ChartSample extends RoutePoint {
   time: number;
-  tailwindMs: number;
+  wind: HalfWind;
   tailwindRangeMs: ValueRange | null;
-  /** From either side, so never negative. */
-  crosswindMs: number;
   gustMs: number;
   tempC: number;
   precipMmPerH: number;
@@ -39,9 +39,8 @@ function summarizeStretch(stretch: SegmentConditions[]): ChartSample {
     elevationM,
     distanceM: startDistanceM,
     time: middle.arrivalAt,
-    tailwindMs: meanBy(stretch, ({ tailwindMs }) => tailwindMs),
+    wind: measureHalfWind(stretch),
     tailwindRangeMs: computeMeanRange(stretch),
-    crosswindMs: meanBy(stretch, ({ crosswindMs }) => Math.abs(crosswindMs)),
     gustMs: Math.max(...stretch.map(({ gustMs }) => gustMs)),
     tempC: middle.tempC,
     precipMmPerH: Math.max(...stretch.map(({ precipMmPerH }) => precipMmPerH)),

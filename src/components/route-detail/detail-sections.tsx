@@ -1,0 +1,43 @@
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+
+import type { Route } from '@/domain/library/route';
+import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
+
+import { DirectionSwitch } from './direction-switch';
+import { ScoreBreakdown } from './score-breakdown';
+import { WindSection } from './wind-section';
+import { ClothingSection } from '../clothing/clothing-section';
+import { FuelSection } from '../fuel/fuel-section';
+import { TimetableSection } from '../timetable/timetable-section';
+import { Button } from '../ui/button';
+
+export function DetailSections({ route, detail }: { route: Route; detail: RouteDetail }) {
+  const router = useRouter();
+  const params = { id: route.id, start: detail.verdict.startAt };
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <Button
+          icon="heatmap"
+          label="Heatmap"
+          className="flex-1"
+          onPress={() => router.navigate({ pathname: '/route/[id]/heatmap', params })}
+        />
+        <Button
+          variant="secondary"
+          icon="share"
+          label="Share"
+          className="flex-1"
+          onPress={() => router.navigate({ pathname: '/route/[id]/share', params })}
+        />
+      </View>
+      <DirectionSwitch route={route} advantage={detail.oppositeAdvantage} />
+      <WindSection detail={detail} />
+      <ScoreBreakdown verdict={detail.verdict} />
+      <TimetableSection route={route} detail={detail} />
+      <ClothingSection plan={detail.clothingPlan} />
+      <FuelSection plan={detail.fuelPlan} />
+    </>
+  );
+}

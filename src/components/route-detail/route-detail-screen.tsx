@@ -1,0 +1,78 @@
+import { useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { useRouteDetail } from '@/hooks/route-detail/use-route-detail';
+import { useStartParam } from '@/hooks/route-detail/use-start-param';
+import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';
+
+import { DetailSections } from './detail-sections';
+import { RouteHeader } from './route-header';
+import { RouteHero } from './route-hero';
+import { StartRow } from './start-row';
+import { VerdictCard } from './verdict-card';
+import { VerdictFooter } from './verdict-footer';
+import { ForecastAgeBanner } from '../forecast/forecast-age-banner';
+import { ForecastUnavailable } from '../forecast/forecast-unavailable';
+import { PacingRow } from '../replay/pacing-row';
+import { ListGroup } from '../ui/list-group';
+import { LoadingState } from '../ui/loading-state';
+import { Screen } from '../ui/screen';
+
+export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInputs }) {
+  const { route, inputs, forecastRefresh } = routeInputs;
+  const { timeZone } = inputs.geometry;
+  const { startAt, setStartAt } = useStartParam(timeZone);
+  const { detail, isComputing } = useRouteDetail(routeInputs, startAt);
+  const scrollRef = useRef<ScrollView>(null);
+  const verdictHeightRef = useRef(0);
+
+  const startRow = (
+    <StartRow
+      startAt={detail?.verdict.startAt ?? startAt}
+      timeZone={timeZone}
+      verdict={detail?.verdict ?? null}
+      isComputing={isComputing}
+      onChange={setStartAt}
+    />
+  );
+  const pacingRow = <PacingRow route={route} inputs={inputs} />;
+  return (
+    <Screen ref={scrollRef}>
+      <RouteHeader route={route} sky={detail?.scene.sky ?? null} />
+      {detail ? (
+        <>
+          <View
+            className="gap-2"
+            onLayout={({ nativeEvent }) => {
+              verdictHeightRef.current = nativeEvent.layout.height;
+            }}
+          >
+            <RouteHero route={route} scene={detail.scene} />
+            <ForecastAgeBanner
+              fetchedAt={route.forecast?.fetchedAt ?? null}
+              refresh={forecastRefresh}
+            />
+            <VerdictCard verdict={detail.verdict} startRow={startRow} pacingRow={pacingRow} />
+            <VerdictFooter
+              route={route}
+              onShowDetail={() => scrollRef.current?.scrollTo({ y: verdictHeightRef.current })}
+            />
+          </View>
+          <DetailSections route={route} detail={detail} />
+        </>
+      ) : (
+        <>
+          {isComputing || (forecastRefresh.isRefreshing && !forecastRefresh.hasFailed) ? (
+            <LoadingState label="Reading the wind" />
+          ) : (
+            <ForecastUnavailable refresh={forecastRefresh} />
+          )}
+          <ListGroup>
+            {startRow}
+            {pacingRow}
+          </ListGroup>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+
+import {
+  computeRouteDetail,
+  prepareRouteDetail,
+  type RouteDetail,
+} from '@/domain/route-detail/compute-route-detail';
+import { runInSlices } from '@/services/scheduling/run-in-slices';
+
+import type { ReadyRouteInputs } from '../routes/use-route-inputs';
+
+// The results are large and cheap to recompute. A failure is a defect, for the error boundary.
+const CALCULATION_OPTIONS = { gcTime: 0, structuralSharing: false, throwOnError: true };
+
+interface RouteDetailState {
+  /** The previous result stays until the next is ready. Null without a forecast for the ride. */
+  detail: RouteDetail | null;
+  isComputing: boolean;
+}
+
+export function useRouteDetail(
+  { route, inputs, inputsKey }: ReadyRouteInputs,
+  startAt: number,
+): RouteDetailState {
+  const { data: prepared } = useQuery({
+    ...CALCULATION_OPTIONS,
+    queryKey: ['prepared-route-detail', route.id, inputsKey],
+    queryFn: ({ signal }) => runInSlices(prepareRouteDetail(inputs), { signal }),
+  });
+  const { data, isPending, isPlaceholderData } = useQuery({
+    ...CALCULATION_OPTIONS,
+    queryKey: ['route-detail', route.id, inputsKey, startAt],
+    queryFn: prepared
+      ? ({ signal }) => runInSlices(computeRouteDetail(prepared, startAt), { signal })
+      : skipToken,
+    placeholderData: keepPreviousData,
+  });
+  return { detail: data ?? null, isComputing: isPending || isPlaceholderData };
+}

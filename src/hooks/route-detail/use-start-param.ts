@@ -1,0 +1,17 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+
+import { parseStartParam } from '@/domain/route-detail/parse-start-param';
+import { getDefaultStart } from '@/domain/schedule/week-starts';
+
+import { useNow } from '../use-now';
+
+/** The start in the screen's `start` URL parameter, or else the next full hour in `timeZone`. */
+export function useStartParam(timeZone: string) {
+  const { start } = useLocalSearchParams();
+  const router = useRouter();
+  const now = useNow();
+  return {
+    startAt: parseStartParam(start) ?? getDefaultStart(now, timeZone),
+    setStartAt: (startAt: number) => router.setParams({ start: String(startAt) }),
+  };
+}
