@@ -12,8 +12,6 @@ export const connectionSchema = z.object({
   status: z.enum(['disconnected', 'connected', 'expired', 'error']),
   missingPermissions: z.array(permissionSchema),
   lastSyncAt: z.number().nullable(),
-  /** The number of rides that the last complete sync listed. */
-  syncedRideCount: z.number(),
   syncFailure: z.object({ code: z.enum(PLATFORM_ERROR_CODES), failedAt: z.number() }).nullable(),
 });
 
@@ -24,7 +22,6 @@ export const NO_CONNECTION: Connection = {
   status: 'disconnected',
   missingPermissions: [],
   lastSyncAt: null,
-  syncedRideCount: 0,
   syncFailure: null,
 };
 

@@ -8,6 +8,9 @@ import { MAX_ROUTE_DISTANCE_M } from '../route/distance-limit';
 
 export const STRAVA_RETENTION_DAYS = 7;
 
+/** The newest rides that a sync lists. They take a quarter of Android's key-value store. */
+export const MAX_SYNCED_RIDE_COUNT = 3000;
+
 /**
  * Strava's quota is shared by all riders, and its deletions must show within 48 hours: at 36, a
  * rider who opens the app daily syncs every second day.
@@ -23,26 +26,16 @@ export function computeExpiresAt(source: PlatformSource, fetchedAt: number): num
   return source === 'activity' ? fetchedAt + STRAVA_RETENTION_DAYS * millisecondsInDay : null;
 }
 
-interface SyncConditions {
-  source: PlatformSource;
-  storedRideCount: number;
-  now: number;
-}
-
 /** Whether to sync without being asked. */
-export function isSyncDue(
-  connection: Connection,
-  { source, storedRideCount, now }: SyncConditions,
-): boolean {
-  const { lastSyncAt, syncFailure, syncedRideCount } = connection;
+export function isSyncDue(connection: Connection, source: PlatformSource, now: number): boolean {
+  const { lastSyncAt, syncFailure } = connection;
   if (!isAuthorized(connection)) return false;
   if (syncFailure) {
     // Leaving the app during a sync drops its request, and that sync should resume on return.
     if (syncFailure.code === 'unreachable') return true;
     return now - syncFailure.failedAt >= RETRY_INTERVAL_MILLISECONDS;
   }
-  const isRideListEvicted = syncedRideCount > 0 && storedRideCount === 0;
-  if (lastSyncAt === null || isRideListEvicted) return true;
+  if (lastSyncAt === null) return true;
   return now - lastSyncAt >= SYNC_INTERVAL_HOURS[source] * millisecondsInHour;
 }
 

@@ -26,7 +26,7 @@ export type PlatformConnection = ReturnType<typeof createPlatformConnection>;
 
 /** One platform. Connecting, syncing and disconnecting hold one lock, so they never overlap. */
 export function createPlatformConnection(dependencies: PlatformDependencies) {
-  const { source, gateway, storage, clock } = dependencies;
+  const { source, gateway, clock } = dependencies;
   const connectionStore = createConnectionStore(dependencies);
   const tokenManager = createTokenManager(dependencies);
   const context = { ...dependencies, connectionStore, tokenManager };
@@ -38,10 +38,7 @@ export function createPlatformConnection(dependencies: PlatformDependencies) {
     const connection = await readConnection();
     // The iOS keychain outlives the app, so a new install can find the tokens of the previous one.
     if (connection.status === 'disconnected') await discardCredentials(context);
-    if (!canSync || !isAuthorized(connection)) return;
-    const rides = await storage.rides.listRecords();
-    const storedRideCount = rides.filter((ride) => ride.source === source).length;
-    if (isSyncDue(connection, { source, storedRideCount, now: clock.now() })) {
+    if (canSync && isSyncDue(connection, source, clock.now())) {
       await syncPlatform(context, abortController.signal);
     }
   }

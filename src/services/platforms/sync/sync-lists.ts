@@ -1,5 +1,5 @@
 import type { SyncProgress } from '@/domain/connection/connection';
-import { computeExpiresAt } from '@/domain/connection/sync-policy';
+import { computeExpiresAt, MAX_SYNCED_RIDE_COUNT } from '@/domain/connection/sync-policy';
 import type { LibraryRecord, PlatformSource } from '@/domain/library/library-record';
 
 import type { PlatformContext } from '../platform-context';
@@ -8,6 +8,8 @@ import type { ListPage, PlatformClient } from '../platform-gateway';
 interface ListSync<Entry> {
   phase: SyncProgress['phase'];
   fetchPage: (pageNumber: number) => Promise<ListPage<Entry>>;
+  /** Paging stops after the page that reaches this count. */
+  maxCount?: number;
   repository: {
     listRecords: () => Promise<LibraryRecord[]>;
     upsertSummaries: (
@@ -20,11 +22,11 @@ interface ListSync<Entry> {
 
 /**
  * Saves each page as it arrives, and deletes the unlisted records only after the last page, so a
- * failure halfway loses nothing. Returns the number of listed records.
+ * failure halfway loses nothing.
  */
 async function syncList<Entry extends { externalId: string }>(
   { source, clock, connectionStore }: PlatformContext,
-  { phase, fetchPage, repository }: ListSync<Entry>,
+  { phase, fetchPage, maxCount = Infinity, repository }: ListSync<Entry>,
 ) {
   const listedIds = new Set<string | null>();
   connectionStore.setProgress({ phase, completedCount: 0, totalCount: null });
@@ -35,7 +37,7 @@ async function syncList<Entry extends { externalId: string }>(
     await repository.upsertSummaries(source, summaries);
     for (const { externalId } of entries) listedIds.add(externalId);
     connectionStore.setProgress({ phase, completedCount: listedIds.size, totalCount });
-    if (isLastPage) break;
+    if (isLastPage || listedIds.size >= maxCount) break;
   }
 
   const records = await repository.listRecords();
@@ -43,7 +45,6 @@ async function syncList<Entry extends { externalId: string }>(
     (record) => record.source === source && !listedIds.has(record.externalId),
   );
   await repository.deleteRecords(unlistedRecords.map(({ id }) => id));
-  return listedIds.size;
 }
 
 export async function syncRouteList(context: PlatformContext, client: PlatformClient) {
@@ -53,11 +54,15 @@ export async function syncRouteList(context: PlatformContext, client: PlatformCl
 
 const fetchEmptyPage = () => Promise.resolve({ entries: [], isLastPage: true, totalCount: null });
 
-/** Returns the number of listed rides. */
 export async function syncRideList(context: PlatformContext, client: PlatformClient) {
-  if (!client.rides) return 0;
+  if (!client.rides) return;
   const { missingPermissions } = await context.connectionStore.readConnection();
   // An empty list deletes the rides of an earlier authorization that had the permission.
   const fetchPage = missingPermissions.includes('rides') ? fetchEmptyPage : client.rides.fetchPage;
-  return syncList(context, { phase: 'rides', fetchPage, repository: context.storage.rides });
+  await syncList(context, {
+    phase: 'rides',
+    fetchPage,
+    maxCount: MAX_SYNCED_RIDE_COUNT,
+    repository: context.storage.rides,
+  });
 }

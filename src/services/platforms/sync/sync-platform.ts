@@ -36,12 +36,11 @@ export async function syncPlatform(context: PlatformContext, signal: AbortSignal
     const { getCredentials } = tokenManager;
     const client = await gateway.createClient({ getCredentials, signal });
     await syncRouteList(context, client);
-    const syncedRideCount = await syncRideList(context, client);
+    await syncRideList(context, client);
     await prefetchRouteTracks(context, client);
     await connectionStore.updateConnection({
       status: 'connected',
       lastSyncAt: clock.now(),
-      syncedRideCount,
       syncFailure: null,
     });
   } catch (error) {
