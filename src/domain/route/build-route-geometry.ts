@@ -1,6 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import type { IncrementalTask } from '../incremental-task';
+import { completeElevations } from './complete-elevations';
 import { assertDistanceWithinLimit } from './distance-limit';
 import { computeAscentM } from './elevation';
 import { measureTrack } from './measure-track';
@@ -32,6 +33,7 @@ export function* buildRouteGeometry(
   }
   assertDistanceWithinLimit(distanceM);
 
+  yield* completeElevations(measuredPoints);
   const ascentM = yield* computeAscentM(measuredPoints);
   const points = yield* simplifyPoints(measuredPoints);
   const loop = yield* detectRouteShape(points, distanceM);
