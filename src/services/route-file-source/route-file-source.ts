@@ -1,5 +1,6 @@
 import type { RouteImportErrorCode } from '@/domain/route/route-import-error';
 
+import { createSingleFlight } from '../scheduling/single-flight';
 import { createChangeEmitter } from '../storage/change-emitter';
 
 /** A file's content, or the reason why it was not read. */
@@ -18,6 +19,7 @@ export type RouteFileSource = ReturnType<typeof createRouteFileSource>;
 /** Holds the latest file from another app until Import takes it, which a locked app delays. */
 export function createRouteFileSource({ pickFile, watchIncomingFiles }: FileChannels) {
   const { subscribe, emitChange } = createChangeEmitter();
+  const runSingleFlight = createSingleFlight<ReceivedFile | null>();
   let incomingFile: ReceivedFile | null = null;
 
   function setIncomingFile(file: ReceivedFile | null) {
@@ -26,7 +28,8 @@ export function createRouteFileSource({ pickFile, watchIncomingFiles }: FileChan
   }
 
   return {
-    pickFile,
+    // The system rejects a second picker, which a double tap would open.
+    pickFile: () => runSingleFlight('picker', pickFile),
     subscribe,
     watchIncomingFiles: () => watchIncomingFiles(setIncomingFile),
     getIncomingFile: () => incomingFile,
