@@ -22,6 +22,7 @@ const createProject = (platform) => ({
   testMatch: ['**/*.test.tsx', '**/*.device.test.ts'],
   setupFiles: ['<rootDir>/e2e/support/mock-native-modules.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
     ...otherPatterns,

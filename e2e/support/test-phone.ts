@@ -9,6 +9,7 @@ import type { Region } from '@/domain/units/region';
 import { type Adapters, createServices } from '@/services/services';
 import { createFakeEntitlementService } from '@dev/entitlement.fake';
 import { createFakeAuthBrowser } from '@dev/fakes/fake-auth-browser';
+import { createFakeClock } from '@dev/fakes/fake-clock';
 import { createFakeNetworkMonitor } from '@dev/fakes/fake-network-monitor';
 import { createFakeRegionService } from '@dev/fakes/fake-region-service';
 import { createFakeRouteFileSource } from '@dev/fakes/fake-route-file-source';
@@ -29,16 +30,6 @@ interface TestPhoneOptions {
   region?: Partial<Region>;
   settings?: Partial<Settings>;
   adapters?: Partial<Adapters>;
-}
-
-function createFakeClock(initialNow: number) {
-  let now = initialNow;
-  return {
-    now: () => now,
-    advanceBy: (milliseconds: number) => {
-      now += milliseconds;
-    },
-  };
 }
 
 /** The real services over fake adapters. By default the rider is past onboarding and in a trial. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { getOldestFetchedAt } from '@/domain/library/forecast-refresh';
 import type { Route } from '@/domain/library/route';
 import type { ForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
 
@@ -15,13 +16,9 @@ interface HomeHeaderProps {
 }
 
 export function HomeHeader({ recentRoutes, routeCount, refresh }: HomeHeaderProps) {
-  const fetchTimes = recentRoutes.flatMap(({ forecast }) => forecast?.fetchedAt ?? []);
   return (
     <View className="gap-3 pb-3">
-      <ForecastAgeBanner
-        fetchedAt={fetchTimes.length > 0 ? Math.min(...fetchTimes) : null}
-        refresh={refresh}
-      />
+      <ForecastAgeBanner fetchedAt={getOldestFetchedAt(recentRoutes)} refresh={refresh} />
       <View>
         <BestRide routes={recentRoutes} refresh={refresh} />
         {recentRoutes.length > 0 && routeCount > recentRoutes.length && (

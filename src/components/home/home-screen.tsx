@@ -7,12 +7,9 @@ import type { Route } from '@/domain/library/route';
 import { useForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
 import { useRoutes } from '@/hooks/routes/use-routes';
 
-import { AddRouteCard } from './add-route-card';
 import { HomeHeader } from './home-header';
 import { RouteRow } from '../route-row/route-row';
-import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
-import { LoadingState } from '../ui/loading-state';
+import { EmptyRouteList } from '../routes/empty-route-list';
 import { Screen } from '../ui/screen';
 
 function HomeList({ routes }: { routes: Route[] }) {
@@ -52,17 +49,7 @@ export function HomeScreen() {
   if (routes?.length) return <HomeList routes={routes} />;
   return (
     <Screen>
-      {status === 'pending' && <LoadingState label="Loading your routes…" />}
-      {status === 'success' && <AddRouteCard />}
-      {status === 'error' && (
-        <EmptyState
-          icon="warning"
-          title="Couldn’t load your routes"
-          message="They are still on this phone."
-        >
-          <Button label="Try again" onPress={() => void refetch()} />
-        </EmptyState>
-      )}
+      <EmptyRouteList status={status} onRetry={() => void refetch()} />
     </Screen>
   );
 }
