@@ -57,14 +57,15 @@ export function RouteListControls({ criteria, onChange }: RouteListControlsProps
         onChangeText={(text) => updateCriteria({ query: text })}
       />
       <View className="flex-row flex-wrap gap-2">
-        <Chip
-          icon="filter"
-          label={isFiltered ? filterLabels.join(' · ') : 'Filter'}
-          accessibilityLabel={['Filter', ...filterLabels].join(', ')}
-          isSelected={isFiltered}
-          className="max-w-full"
-          onPress={() => setOpenSheet('filter')}
-        />
+        <View className="max-w-full">
+          <Chip
+            icon="filter"
+            label={isFiltered ? filterLabels.join(' · ') : 'Filter'}
+            accessibilityLabel={['Filter', ...filterLabels].join(', ')}
+            isSelected={isFiltered}
+            onPress={() => setOpenSheet('filter')}
+          />
+        </View>
         <Chip
           icon="sort"
           label={startLabel ?? 'Rank by start'}

@@ -3,7 +3,7 @@ import type { StoredRouteInputs } from '@/domain/library/route-inputs';
 import type { Recording } from '@/domain/ride/recording';
 import { computeReplayPace, type ReplayPace } from '@/domain/ride/replay-pace';
 import type { RouteGeometry } from '@/domain/route/route-geometry';
-import { splitIntoSegments } from '@/domain/route/segments';
+import { buildSegments } from '@/domain/route/segments';
 import { runInSlices, type TaskPriority } from '@/services/scheduling/run-in-slices';
 import type { Services } from '@/services/services';
 
@@ -11,7 +11,8 @@ function* matchReplayPace(
   geometry: RouteGeometry,
   recording: Recording,
 ): IncrementalTask<ReplayPace | null> {
-  return yield* computeReplayPace(geometry, splitIntoSegments(geometry), recording);
+  const segments = yield* buildSegments(geometry);
+  return yield* computeReplayPace(geometry, segments, recording);
 }
 
 /** Reads storage only. Null when the route does not exist or its track is not downloaded. */
@@ -36,7 +37,8 @@ export async function loadRouteInputs(
     profile,
     plannedStops,
     isReversed,
-    replayPace,
+    // A ride is matched to the saved direction, so its pace does not fit the reverse.
+    replayPace: isReversed ? null : replayPace,
     isPacingRideUnavailable: pacingRideId !== null && replayPace === null,
   };
 }

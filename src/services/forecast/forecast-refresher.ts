@@ -4,7 +4,7 @@ import { listForecastLocations } from '@/domain/forecast/forecast-locations';
 import type { IncrementalTask } from '@/domain/incremental-task';
 import type { Route } from '@/domain/library/route';
 import type { Position, RouteGeometry } from '@/domain/route/route-geometry';
-import { splitIntoSegments } from '@/domain/route/segments';
+import { buildSegments } from '@/domain/route/segments';
 
 import type { ForecastClient } from './forecast-client';
 import { runInSlices, type TaskPriority } from '../scheduling/run-in-slices';
@@ -28,9 +28,7 @@ export interface ForecastRefresher {
 }
 
 function* listLocations(geometry: RouteGeometry): IncrementalTask<Position[]> {
-  const segments = splitIntoSegments(geometry);
-  yield;
-  return listForecastLocations(segments);
+  return listForecastLocations(yield* buildSegments(geometry));
 }
 
 export function createForecastRefresher(

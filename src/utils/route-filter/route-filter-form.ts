@@ -17,7 +17,7 @@ export function createRouteFilterFormSchema(units: Units) {
     const { value, error } = parseDecimal(text);
     if (value !== null && value >= 0) return getDistanceScale(units).toMetric(value);
     context.addIssue(error ?? 'Enter 0 or more.');
-    return z.NEVER;
+    return null;
   });
   return z
     .object({ sources: z.array(z.enum(RECORD_SOURCES)), min: distanceSchema, max: distanceSchema })

@@ -6,7 +6,7 @@ export const deviceKeyValueStore: KeyValueStore = {
   listKeys: () => AsyncStorage.getAllKeys(),
   readValues: async (keys) => {
     const entries = await AsyncStorage.multiGet(keys);
-    return entries.map(([, value]) => value ?? null);
+    return entries.map(([, value]) => value);
   },
   // AsyncStorage rejects an empty batch.
   writeEntries: async (entries) => {
