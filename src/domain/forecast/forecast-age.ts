@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { RouteForecast } from './route-forecast';
 
-export const FORECAST_STALE_AFTER_MILLISECONDS = millisecondsInHour;
+const STALE_AFTER_MILLISECONDS = millisecondsInHour;
 
 /** The server caches each location separately, so a forecast is as old as its oldest location. */
 export function getForecastFetchedAt({ locations }: RouteForecast): number {
@@ -10,5 +10,5 @@ export function getForecastFetchedAt({ locations }: RouteForecast): number {
 }
 
 export function isForecastStale(fetchedAt: number, now: number): boolean {
-  return now - fetchedAt > FORECAST_STALE_AFTER_MILLISECONDS;
+  return now - fetchedAt > STALE_AFTER_MILLISECONDS;
 }

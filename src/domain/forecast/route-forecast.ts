@@ -13,7 +13,7 @@ export const HOURLY_VARIABLES = [
   'ensembleTempP10',
   'ensembleTempP90',
 ] as const;
-export type HourlyVariable = (typeof HOURLY_VARIABLES)[number];
+type HourlyVariable = (typeof HOURLY_VARIABLES)[number];
 
 /** One location at one hour, as the server sends it. Wind is at 10 m. */
 export interface HourlySample extends Record<HourlyVariable, number | null> {

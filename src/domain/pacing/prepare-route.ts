@@ -9,7 +9,7 @@ import type { PassageInputs, PreparedRoute, PreparedSegment, RouteSection } from
 import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import { reverseRouteGeometry } from '../route/route-direction';
 import type { Segment } from '../route/route-geometry';
-import { splitIntoSegments } from '../route/segments';
+import { buildSegments } from '../route/segments';
 
 function prepareSegment(
   segment: Segment,
@@ -31,11 +31,9 @@ function prepareSegment(
 
 export function* prepareRoute(inputs: PassageInputs): IncrementalTask<PreparedRoute> {
   const { isReversed, replayPace } = inputs;
-  const savedSegments = splitIntoSegments(inputs.geometry);
-  yield;
+  const savedSegments = yield* buildSegments(inputs.geometry);
   const geometry = isReversed ? reverseRouteGeometry(inputs.geometry) : inputs.geometry;
-  const segments = isReversed ? splitIntoSegments(geometry) : savedSegments;
-  yield;
+  const segments = isReversed ? yield* buildSegments(geometry) : savedSegments;
   const assignments = assignLocations(savedSegments, inputs.forecast, isReversed);
   const stops = prepareStops(geometry, inputs);
   const model = createPaceModel(inputs.profile);

@@ -7,13 +7,13 @@ import type { StartSummary } from '../verdict/verdict';
 
 const CHIP_HORIZON_MILLISECONDS = 48 * millisecondsInHour;
 
-export interface ScoredRoute {
+interface ScoredRoute {
   distanceM: number;
   timeZone: string;
   summaries: StartSummary[];
 }
 
-export interface StartCriteria {
+interface StartCriteria {
   now: number;
   ridingHours: RidingHours;
 }

@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 /** What the calendar and the clock show in some time zone. */
-export interface LocalTime {
+interface LocalTime {
   /** Calendar days since 1 January 1970. */
   epochDay: number;
   minuteOfDay: number;
