@@ -28,15 +28,10 @@ export function ReplayPickerScreen({ routeInputs }: { routeInputs: ReadyRouteInp
   const { mutate: updateRoute, isPending, isSuccess } = useUpdateRoute(route.id);
   const selectedRideId = inputs.replayPace && !inputs.isReversed ? route.pacingRideId : null;
 
-  function returnToVerdict() {
-    if (router.canGoBack()) router.back();
-    else router.replace(`/route/${route.id}`);
-  }
-
   function savePacing(changes: RouteChanges) {
     if (isPending || isSuccess) return;
     playSelectionHaptic();
-    updateRoute(changes, { onSuccess: returnToVerdict, onError: showSaveError });
+    updateRoute(changes, { onSuccess: () => router.back(), onError: showSaveError });
   }
 
   return (

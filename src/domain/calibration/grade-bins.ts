@@ -6,7 +6,7 @@ import type { RiderProfile } from '../pacing/rider-profile';
 import type { Recording } from '../ride/recording';
 import { computeReplayPace } from '../ride/replay-pace';
 import { buildRouteGeometry } from '../route/build-route-geometry';
-import { splitIntoSegments } from '../route/segments';
+import { buildSegments } from '../route/segments';
 
 const GRADE_BIN_WIDTH = 0.01;
 /** Junctions set the pace of a shorter ride. */
@@ -46,7 +46,7 @@ export function* computeGradeBins(recording: Recording): IncrementalTask<GradeBi
     time: null,
   }));
   const geometry = yield* buildRouteGeometry(track);
-  const segments = splitIntoSegments(geometry);
+  const segments = yield* buildSegments(geometry);
   const replayPace = yield* computeReplayPace(geometry, segments, recording);
   if (!replayPace) return [];
 
