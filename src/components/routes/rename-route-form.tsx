@@ -1,44 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
-
 import type { Route } from '@/domain/library/route';
-import { MAX_ROUTE_NAME_LENGTH, routeNameSchema } from '@/domain/library/route-name';
 import { useIsOnline } from '@/hooks/network/use-is-online';
 import { useUpdateRoute } from '@/hooks/routes/use-update-route';
 
+import { useRouteNameForm } from './use-route-name-form';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { TextField } from '../ui/text-field';
 
-const resolver = zodResolver(z.object({ name: routeNameSchema }));
-
-interface RenameRouteFormProps {
-  route: Route;
-  onSaved: () => void;
-}
-
-export function RenameRouteForm({ route, onSaved }: RenameRouteFormProps) {
+export function RenameRouteForm({ route, onSaved }: { route: Route; onSaved: () => void }) {
   const isOnline = useIsOnline();
   const update = useUpdateRoute(route.id);
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: route.name } });
-  const { field, fieldState } = useController({ control, name: 'name' });
+  const { fieldProps, handleSubmit } = useRouteNameForm(route.name);
   const saveName = handleSubmit((changes) => {
     if (isOnline) update.mutate(changes, { onSuccess: onSaved });
   });
 
   return (
     <>
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        label="Route name"
-        returnKeyType="done"
-        value={field.value}
-        onChangeText={field.onChange}
-        onSubmitEditing={() => void saveName()}
-        error={fieldState.error && `Enter a name of 1 to ${MAX_ROUTE_NAME_LENGTH} characters.`}
-      />
+      <TextField {...fieldProps} autoFocus onSubmitEditing={() => void saveName()} />
       {!isOnline && <Banner icon="offline" message="You can rename it when you’re back online." />}
       {update.isError && (
         <Banner
