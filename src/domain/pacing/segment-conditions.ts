@@ -1,6 +1,7 @@
 import type { PassagePlan, SegmentPassage, WeatherSpan } from './passage-plan';
 import type { ValueRange, Weather } from '../forecast/read-weather';
 import { RIDER_HEIGHT_FACTOR } from '../forecast/wind';
+import type { IncrementalTask } from '../incremental-task';
 import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import type { Segment } from '../route/route-geometry';
 
@@ -63,6 +64,11 @@ function buildConditions(
 }
 
 /** Flattens a plan for the screens. Scoring reads the spans, which is several times as fast. */
-export function listSegmentConditions({ spans }: PassagePlan): SegmentConditions[] {
-  return spans.flatMap((span) => span.passages.map((passage) => buildConditions(span, passage)));
+export function* listSegmentConditions(plan: PassagePlan): IncrementalTask<SegmentConditions[]> {
+  const conditions: SegmentConditions[] = [];
+  for (const span of plan.spans) {
+    for (const passage of span.passages) conditions.push(buildConditions(span, passage));
+    yield;
+  }
+  return conditions;
 }

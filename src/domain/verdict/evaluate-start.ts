@@ -8,6 +8,7 @@ import { locateFlags } from './safety-flags';
 import { scorePlan } from './summarize-start';
 import { assessUncertainty } from './uncertainty';
 import type { RideEvaluation, Verdict } from './verdict';
+import { type IncrementalTask, runToCompletion } from '../incremental-task';
 import { computePassagePlan } from '../pacing/compute-passage-plan';
 import type { PassagePlan } from '../pacing/passage-plan';
 import type { PreparedRoute } from '../pacing/prepared-route';
@@ -21,17 +22,33 @@ function computeWindCostS({ pacing, sections }: PreparedRoute, plan: PassagePlan
   return plan.movingTimeS - stillAirTimeS;
 }
 
-function buildVerdict(
-  route: PreparedRoute,
-  plan: PassagePlan,
-  conditions: SegmentConditions[],
-): Verdict {
-  const { summary, figures, deductions } = scorePlan(plan);
+function* analyzeWind(route: PreparedRoute, plan: PassagePlan, conditions: SegmentConditions[]) {
   const crosswindStretches = listCrosswindStretches(conditions);
+  const windCostS = computeWindCostS(route, plan);
+  yield;
   // A route of one segment uses it for both halves.
   const backStartIndex = Math.min(route.turnSegmentIndex, conditions.length - 1);
   return {
+    windOut: measureHalfWind(conditions.slice(0, route.turnSegmentIndex)),
+    windBack: measureHalfWind(conditions.slice(backStartIndex)),
+    windCostS,
+    crosswindStretches,
+    worstCrosswind: maxBy(crosswindStretches, ({ maxCrosswindMs }) => maxCrosswindMs) ?? null,
+  };
+}
+
+function* buildVerdict(
+  route: PreparedRoute,
+  plan: PassagePlan,
+  conditions: SegmentConditions[],
+): IncrementalTask<Verdict> {
+  const { summary, figures, deductions } = scorePlan(plan);
+  yield;
+  const wind = yield* analyzeWind(route, plan, conditions);
+  yield;
+  return {
     ...summary,
+    ...wind,
     timeZone: route.geometry.timeZone,
     loop: route.geometry.loop,
     distanceM: plan.distanceM,
@@ -41,20 +58,24 @@ function buildVerdict(
     figures,
     flags: locateFlags(conditions),
     uncertainty: assessUncertainty(conditions),
-    windOut: measureHalfWind(conditions.slice(0, route.turnSegmentIndex)),
-    windBack: measureHalfWind(conditions.slice(backStartIndex)),
     rainExtent: findExtent(conditions, ({ precipMmPerH }) => precipMmPerH > 0),
     models: uniq(plan.spans.map(({ weather }) => weather.model)),
-    windCostS: computeWindCostS(route, plan),
-    crosswindStretches,
-    worstCrosswind: maxBy(crosswindStretches, ({ maxCrosswindMs }) => maxCrosswindMs) ?? null,
   };
 }
 
 /** Null unless the forecast covers the whole ride. */
-export function evaluateStart(route: PreparedRoute, startAt: number): RideEvaluation | null {
+export function* buildEvaluation(
+  route: PreparedRoute,
+  startAt: number,
+): IncrementalTask<RideEvaluation | null> {
   const plan = computePassagePlan(route, startAt);
   if (!plan) return null;
-  const conditions = listSegmentConditions(plan);
-  return { verdict: buildVerdict(route, plan, conditions), conditions, stops: plan.stops };
+  yield;
+  const conditions = yield* listSegmentConditions(plan);
+  return { verdict: yield* buildVerdict(route, plan, conditions), conditions, stops: plan.stops };
+}
+
+/** Blocks until the evaluation is complete. */
+export function evaluateStart(route: PreparedRoute, startAt: number): RideEvaluation | null {
+  return runToCompletion(buildEvaluation(route, startAt));
 }
