@@ -21,7 +21,13 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/e2e'],
   testMatch: ['**/*.test.tsx', '**/*.device.test.ts'],
   setupFiles: ['<rootDir>/e2e/support/mock-native-modules.js'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    // Metro resolves this to the source, whose callbacks are worklets; Jest would take the build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),

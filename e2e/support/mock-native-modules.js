@@ -2,6 +2,9 @@
 require('react-native-gesture-handler/jestSetup');
 require('@rnmapbox/maps/setup-jest');
 
+// Both native modules define this event, but the library's mock omits it.
+require('react-native').NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Route } from '@/domain/library/route';
 import { buildRideScene } from '@/domain/ride-scene/build-ride-scene';
-import { evaluateStart } from '@/domain/verdict/evaluate-start';
+import { buildEvaluation } from '@/domain/verdict/evaluate-start';
+import { runInSlices } from '@/services/scheduling/run-in-slices';
 
 import { loadPreparedRoute } from './load-prepared-route';
 import { useRouteInputsKey } from '../routes/use-route-inputs-key';
@@ -16,7 +17,8 @@ export function useRidePreview(route: Route, startAt: number) {
     queryKey: ['ride-preview', route.id, getInputsKey(route), startAt],
     queryFn: async ({ signal }) => {
       const preparedRoute = await loadPreparedRoute(services, route.id, { signal });
-      const evaluation = preparedRoute && evaluateStart(preparedRoute, startAt);
+      const evaluation =
+        preparedRoute && (await runInSlices(buildEvaluation(preparedRoute, startAt), { signal }));
       return (
         evaluation && {
           verdict: evaluation.verdict,
