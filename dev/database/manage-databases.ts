@@ -5,8 +5,8 @@ import { escapeIdentifier } from 'pg';
 import { buildDatabaseUrl } from './database-url';
 import { runQuery } from './run-query';
 
-/** The database that createdb and dropdb connect to. */
-const MAINTENANCE_DATABASE = 'postgres';
+/** Creating or dropping a database needs a connection to another one. */
+const MAINTENANCE_DATABASE = process.env.PGDATABASE ?? 'postgres';
 
 function runMaintenanceQuery(query: string, values?: string[]) {
   return runQuery(buildDatabaseUrl(MAINTENANCE_DATABASE), query, values);

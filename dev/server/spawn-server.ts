@@ -3,13 +3,18 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import serverPackage from '../../server/package.json';
 import type { Environment } from '../../server/src/config.ts';
 
-const PRODUCTION_ENTRY = path.resolve(import.meta.dirname, '../../server/src/main.ts');
+/** What `npm start` passes to Node. */
+export const PRODUCTION_ARGUMENTS = [
+  ...serverPackage.scripts.start.split(' ').filter((argument) => argument.startsWith('--')),
+  path.resolve(import.meta.dirname, '../../server/src/main.ts'),
+];
 
-/** Runs the production entry in a child process, on a free loopback port. */
-export function spawnServer(environment: Environment, nodeArguments: string[] = []) {
-  const child = spawn(process.execPath, [...nodeArguments, PRODUCTION_ENTRY], {
+/** Runs a server that logs its `port`, by default the production entry, on a free loopback port. */
+export function spawnServer(environment: Environment, nodeArguments = PRODUCTION_ARGUMENTS) {
+  const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment },
   });
   const outputLines: string[] = [];

@@ -34,14 +34,7 @@ async function prepareDatabase(options: BackendOptions, resources: AsyncDisposab
 
 /** Starts the real server on PostgreSQL, with fakes of the services that it calls. */
 export async function startBackend(options: BackendOptions = {}) {
-  const {
-    databaseName,
-    port = 0,
-    lanHost,
-    weatherScenario,
-    clock = Date,
-    logDestination,
-  } = options;
+  const { port = 0, lanHost, weatherScenario, clock = Date, logDestination } = options;
   await using resources = new AsyncDisposableStack();
   const databaseUrl = await prepareDatabase(options, resources);
   const weather = await startFakeWeather(clock, weatherScenario);

@@ -13,6 +13,14 @@ import { MILLISECONDS_PER_HOUR } from '../clock.ts';
 
 const BERLIN = { lat: 52.5, lon: 13.4 };
 
+async function startOutageWithCacheAge(hours: number) {
+  const backend = await startTestBackend();
+  await fetchForecasts(backend.url, [UTRECHT]);
+  backend.clock.advanceBy(hours * MILLISECONDS_PER_HOUR);
+  backend.weather.behavior.scenario = 'outage';
+  return backend;
+}
+
 describe('sharing', () => {
   test('another location in a cached cell costs no upstream call', async () => {
     const { url, weather } = await startTestBackend();
@@ -90,14 +98,6 @@ describe('lifetime', () => {
 });
 
 describe('during a provider outage', () => {
-  async function startOutageWithCacheAge(hours: number) {
-    const backend = await startTestBackend();
-    await fetchForecasts(backend.url, [UTRECHT]);
-    backend.clock.advanceBy(hours * MILLISECONDS_PER_HOUR);
-    backend.weather.behavior.scenario = 'outage';
-    return backend;
-  }
-
   test('a stale forecast is served with its true fetch time', async () => {
     const { url } = await startOutageWithCacheAge(11);
     expect(await fetchForecasts(url, [UTRECHT])).toMatchObject([{ fetchedAt: TEST_START_AT }]);

@@ -1,24 +1,23 @@
 import { forecastRequestSchema } from '@ridevane/api-schema/forecast';
-import { Router } from 'express';
+import { type Response, Router } from 'express';
 
 import type { ForecastService } from './forecast-service.ts';
 import { parseRequestBody } from '../http/request-body.ts';
 
-const RESPONSE_START = Buffer.from('{"forecasts":[');
-const SEPARATOR = Buffer.from(',');
-const RESPONSE_END = Buffer.from(']}');
-
-/** Assembles a ForecastResponse from entries that are already JSON. */
-function joinForecasts(forecasts: Buffer[]): Buffer {
-  const entries = forecasts.flatMap((forecast) => [SEPARATOR, forecast]).slice(1);
-  return Buffer.concat([RESPONSE_START, ...entries, RESPONSE_END]);
+/** Writes a ForecastResponse from shared buffers. Joining them would copy over 1 MB for each request. */
+function sendForecasts(response: Response, forecasts: Buffer[]) {
+  response.type('json').write('{"forecasts":[');
+  for (const [index, forecast] of forecasts.entries()) {
+    if (index > 0) response.write(',');
+    response.write(forecast);
+  }
+  response.end(']}');
 }
 
 export function createForecastRouter(service: ForecastService): Router {
   // POST keeps the locations out of URLs, which proxies log.
   return Router().post('/', async (request, response) => {
     const { locations } = parseRequestBody(forecastRequestSchema, request.body);
-    const forecasts = await Promise.all(locations.map(service.getForecastJson));
-    response.type('json').send(joinForecasts(forecasts));
+    sendForecasts(response, await Promise.all(locations.map(service.getForecastJson)));
   });
 }

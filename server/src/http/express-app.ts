@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compression from 'compression';
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
@@ -12,6 +14,8 @@ import type { Config } from '../config.ts';
 
 /** The app's timeout is 10 s. */
 const RESPONSE_TIMEOUT_MILLISECONDS = 9000;
+/** A 64 kB window. The default of 4 MB would be allocated for each response in progress. */
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_LGWIN]: 16 } };
 
 interface ExpressAppOptions {
   config: Config;
@@ -38,7 +42,8 @@ export function createExpressApp(options: ExpressAppOptions): Express {
   });
 
   app.use(createRateLimiter(config.RATE_LIMIT_PER_MINUTE, logger));
-  app.use(readJsonBody, createResponseTimeout(RESPONSE_TIMEOUT_MILLISECONDS), compression());
+  app.use(readJsonBody, createResponseTimeout(RESPONSE_TIMEOUT_MILLISECONDS));
+  app.use(compression({ brotli: BROTLI_OPTIONS }));
   app.get('/ready', async (_request, response) => {
     await checkReadiness();
     response.json({ status: 'ok' });
