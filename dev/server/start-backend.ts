@@ -22,8 +22,6 @@ export interface BackendOptions {
   logDestination?: DestinationStream;
 }
 
-export type Backend = Awaited<ReturnType<typeof startBackend>>;
-
 async function prepareDatabase(options: BackendOptions, resources: AsyncDisposableStack) {
   if (options.environment?.DATABASE_URL) return options.environment.DATABASE_URL;
   if (options.databaseName) return ensureDatabase(options.databaseName);
