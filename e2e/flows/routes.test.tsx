@@ -161,6 +161,18 @@ describe('renaming a route', () => {
     expect(await listStoredNames(phone)).toEqual(ALL_NAMES);
   });
 
+  test('closing the sheet asks before it discards a typed name', async () => {
+    const phone = await launchRoutes();
+    runAccessibilityAction('North road', 'rename');
+    fireEvent.changeText(screen.getByLabelText('Route name'), 'Dyke dash');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(screen.queryByLabelText('Route name')).toBeNull();
+    expect(await listStoredNames(phone)).toEqual(ALL_NAMES);
+  });
+
   test('a failed save is reported and keeps the typed name', async () => {
     const phone = await launchRoutes();
     jest.spyOn(phone.keyValueStore, 'writeEntries').mockRejectedValue(new Error('Disk full.'));

@@ -4,7 +4,7 @@ import type { Route } from '@/domain/library/route';
 import { useIsOnline } from '@/hooks/network/use-is-online';
 import { PLATFORM_NAMES } from '@/utils/connection/platform-names';
 
-import { RenameRouteForm } from './rename-route-form';
+import { useRenameSheetProps } from './rename-route-sheet';
 import { Banner } from '../ui/banner';
 import { ListGroup } from '../ui/list-group';
 import { ListRow } from '../ui/list-row';
@@ -29,13 +29,8 @@ export function RouteActionsSheet({
 }: RouteActionsSheetProps) {
   const isOnline = useIsOnline();
   const [step, setStep] = useState(initialStep);
-  if (step === 'rename') {
-    return (
-      <Sheet title="Rename route" onClose={onClose}>
-        <RenameRouteForm route={route} onSaved={onClose} />
-      </Sheet>
-    );
-  }
+  const renameSheetProps = useRenameSheetProps({ route, onClose });
+  if (step === 'rename') return <Sheet {...renameSheetProps} />;
 
   const deleteRoute = () => {
     onClose();
