@@ -20,14 +20,13 @@ export interface FakeRoute {
   isArchived?: boolean;
 }
 
-export interface FakeActivity {
+export interface FakeActivity extends Pick<RecordingOptions, 'stops'> {
   id: string;
   name: string;
   /** Null for an indoor or manual activity. */
   points: TrackPoint[] | null;
   startAt: number;
   speedKmh: number;
-  stops?: RecordingOptions['stops'];
   /** Strava's `sport_type`. The default is `Ride`. */
   sportType?: string;
   isTrainer?: boolean;

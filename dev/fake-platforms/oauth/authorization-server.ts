@@ -12,7 +12,7 @@ export const clientCredentialsSchema = z.object({
   client_secret: z.literal(CLIENT_SECRET),
 });
 
-export const formSchema = z.record(z.string(), z.string()).catch({});
+export const formSchema = z.record(z.string(), z.string()).default({});
 
 interface Consent {
   scopes: string[];

@@ -6,14 +6,14 @@ import { isSyncDue } from '@/domain/connection/sync-policy';
 import type { Ride } from '@/domain/library/ride';
 import type { Route } from '@/domain/library/route';
 
-import { connectPlatform } from './oauth/connect-platform';
 import { createConnectionStore } from './connection-store';
+import { connectPlatform } from './oauth/connect-platform';
 import { discardCredentials, disconnectPlatform } from './oauth/disconnect-platform';
+import { createTokenManager } from './oauth/token-manager';
 import type { PlatformDependencies } from './platform-context';
 import type { PlatformClient } from './platform-gateway';
 import { downloadRecording, downloadRouteGeometry } from './sync/download-tracks';
 import { syncPlatform } from './sync/sync-platform';
-import { createTokenManager } from './oauth/token-manager';
 import { createSingleFlight } from '../scheduling/single-flight';
 
 /** Calls made while `operation` is pending share its result, so a double tap acts once. */

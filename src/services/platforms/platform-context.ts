@@ -1,8 +1,8 @@
 import type { PlatformSource } from '@/domain/library/library-record';
 
 import type { ConnectionStore } from './connection-store';
-import type { PlatformGateway } from './platform-gateway';
 import type { TokenManager } from './oauth/token-manager';
+import type { PlatformGateway } from './platform-gateway';
 import type { AuthBrowser } from '../auth-browser/auth-browser';
 import type { Clock } from '../clock';
 import type { SecureStore } from '../secure-store/secure-store';

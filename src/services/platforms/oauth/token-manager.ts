@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 
 import { PlatformError } from '@/domain/connection/platform-error';
 
-import type { PlatformDependencies } from '../platform-context';
 import { deserializeData, serializeData } from '../../storage/stored-format';
+import type { PlatformDependencies } from '../platform-context';
 
 /** A request that fails with 401 still counts against the platform's quota. */
 const EXPIRY_MARGIN_MILLISECONDS = 60_000;

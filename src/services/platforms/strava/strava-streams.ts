@@ -26,6 +26,6 @@ export function convertStreams(streams: z.infer<typeof streamsSchema>): TrackPoi
     if (!point || elapsedS === null) return [];
     point.time = elapsedS * 1000;
     point.elevationM = validateElevation(streams.altitude?.data[index] ?? Number.NaN);
-    return point;
+    return [point];
   });
 }
