@@ -11,10 +11,13 @@ import { type Adapters, createServices } from '@/services/services';
 import { createFakeEntitlementService } from './entitlement.fake';
 import { readDevOptions } from './entry/dev-options';
 import { deferStore, prepareInstall } from './entry/prepare-install';
+import { createFakeClock } from './fakes/fake-clock';
 import { SAMPLE_STORE_LISTING } from './fixtures/store-listing';
 import { createPreviewAdapters } from './preview/create-preview-adapters';
 
-const { serverPort, installId, entitlement, mapboxToken } = readDevOptions();
+const options = readDevOptions();
+const { serverPort, entitlement, mapboxToken, now } = options;
+const clock = now === undefined ? systemClock : createFakeClock(now);
 const isBrowser = Platform.OS === 'web';
 
 // The server runs on the machine that serves this bundle.
@@ -30,8 +33,9 @@ const adapters: Adapters = {
     storeListing: SAMPLE_STORE_LISTING,
   }),
   ...(isBrowser && createPreviewAdapters()),
-  entitlementService: createFakeEntitlementService({ clock: systemClock, state: entitlement }),
+  clock,
+  entitlementService: createFakeEntitlementService({ clock, state: entitlement }),
 };
-const keyValueStore = deferStore(adapters.keyValueStore, prepareInstall(adapters, installId));
+const keyValueStore = deferStore(adapters.keyValueStore, prepareInstall(adapters, options));
 
 registerApp(createServices({ ...adapters, keyValueStore }));

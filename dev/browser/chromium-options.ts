@@ -15,6 +15,6 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getChromiumOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+export function getChromiumOptions(args: string[] = []): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...args] };
 }
