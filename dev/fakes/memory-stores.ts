@@ -4,7 +4,7 @@ import type { KeyValueStore } from '@/services/storage/key-value-store';
 import { createKeyValueFileStore } from './key-value-file-store';
 
 /** `entries` lets a test inspect or damage what is stored. */
-export function createMemoryKeyValueStore(): KeyValueStore & { entries: Map<string, string> } {
+function createMemoryKeyValueStore(): KeyValueStore & { entries: Map<string, string> } {
   const entries = new Map<string, string>();
   return {
     entries,
@@ -22,7 +22,7 @@ export function createMemoryKeyValueStore(): KeyValueStore & { entries: Map<stri
 }
 
 /** The keys of `entries` are "documents/NAME" and "cache/NAME". */
-export function createMemoryFileStore(): FileStore & { entries: Map<string, string> } {
+function createMemoryFileStore(): FileStore & { entries: Map<string, string> } {
   const backingStore = createMemoryKeyValueStore();
   return { ...createKeyValueFileStore(backingStore), entries: backingStore.entries };
 }
