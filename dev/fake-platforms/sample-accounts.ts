@@ -63,7 +63,7 @@ function generateActivities(routes: FakeRoute[], now: number): FakeActivity[] {
       stops: [
         { atM: 4200, durationS: 80, driftM: 3 },
         { atM: 31_000, durationS: stopMinutes * 60, isAutoPaused: true },
-      ],
+      ].filter(({ durationS }) => durationS > 0),
     })),
   );
   const common = { startAt: lastMorning, speedKmh: 10, points: routes.at(-1)?.points ?? null };

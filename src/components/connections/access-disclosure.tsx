@@ -10,14 +10,14 @@ import { Text } from '../ui/text';
 const DISCLOSURES: Record<PlatformSource, { icon: IconName; text: string }[]> = {
   activity: [
     { icon: 'route', text: 'Reads your saved routes, to forecast them.' },
-    { icon: 'replay', text: 'Reads your past rides, to replay your pace and stops.' },
+    { icon: 'replay', text: 'Reads your past rides, to replay your pace.' },
     {
       icon: 'privacy',
       text: `Never posts. Keeps a copy on this phone for ${STRAVA_RETENTION_DAYS} days at most, and deletes it when you disconnect.`,
     },
   ],
   planner: [
-    { icon: 'route', text: 'Reads the routes you planned, to forecast them.' },
+    { icon: 'route', text: 'Reads your own routes, to forecast them.' },
     {
       icon: 'privacy',
       text: 'Never edits them. Keeps a copy on this phone, and deletes it when you disconnect.',

@@ -3,6 +3,7 @@ import { useAccess } from '@/hooks/entitlement/use-access';
 import { useIsOnline } from '@/hooks/network/use-is-online';
 
 import { ConnectionCard } from './connection-card';
+import { LegalLinks } from '../privacy/legal-links';
 import { Banner } from '../ui/banner';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -31,9 +32,10 @@ export function ConnectionsScreen() {
         <ConnectionCard key={source} source={source} canSync={isOnline && isUnlocked} />
       ))}
       <Text variant="small" color="muted">
-        Routes and rides come straight to this phone and are shown only to you. For a forecast,
-        Ridevane sends its server rounded points along a route, never the track or its name.
+        Routes and rides come straight to this phone and are shown only to you. A forecast request
+        holds only approximate points along a route, never the track or its name.
       </Text>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -19,12 +19,14 @@ export function PlatformAttribution({ record }: { record: Route | Ride }) {
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-2">
       <TextLink label={`View on ${PLATFORM_NAMES[source]}`} url={url} />
-      {source === 'activity' && <StravaCredit />}
-      {isRide && record.deviceName?.startsWith('Garmin') && (
-        <Text variant="small" color="muted">
-          {record.deviceName}
-        </Text>
-      )}
+      <View className="items-center py-1">
+        {source === 'activity' && <StravaCredit />}
+        {isRide && record.deviceName?.startsWith('Garmin') && (
+          <Text variant="caption" color="muted">
+            {record.deviceName}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

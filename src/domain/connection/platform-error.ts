@@ -1,5 +1,6 @@
 export const PLATFORM_ERROR_CODES = [
   'platform-unavailable',
+  'browser-unavailable',
   'access-denied',
   'invalid-redirect',
   'missing-scope',

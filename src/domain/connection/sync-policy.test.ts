@@ -52,7 +52,7 @@ function selectIds(overridesById: Record<number, Partial<Route>>) {
     distanceM: 1000,
     ...overridesById[id],
   }));
-  return selectRoutesToPrefetch(routes as Route[], 'activity').map(({ id }) => Number(id));
+  return selectRoutesToPrefetch(routes as Route[], 'activity', 0).map(({ id }) => Number(id));
 }
 
 describe('selectRoutesToPrefetch', () => {

@@ -2,13 +2,13 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { orderBy } from 'es-toolkit';
 
 import { type Connection, isAuthorized } from './connection';
-import type { PlatformSource } from '../library/library-record';
+import { isExpired, type PlatformSource } from '../library/library-record';
 import type { Route } from '../library/route';
 import { MAX_ROUTE_DISTANCE_M } from '../route/distance-limit';
 
 export const STRAVA_RETENTION_DAYS = 7;
 
-/** The newest rides that a sync lists. They take a quarter of Android's key-value store. */
+/** The newest rides that a sync lists. Android limits the store that holds them to 6 MB. */
 export const MAX_SYNCED_RIDE_COUNT = 3000;
 
 /**
@@ -39,11 +39,20 @@ export function isSyncDue(connection: Connection, source: PlatformSource, now: n
   return now - lastSyncAt >= SYNC_INTERVAL_HOURS[source] * millisecondsInHour;
 }
 
-/** The most recently used or edited routes that lack a track. Any other downloads when opened. */
-export function selectRoutesToPrefetch(routes: readonly Route[], source: PlatformSource): Route[] {
+/**
+ * The most recently used or edited routes whose track is absent or expires before the next sync.
+ * Any other route is downloaded when it is opened.
+ */
+export function selectRoutesToPrefetch(
+  routes: readonly Route[],
+  source: PlatformSource,
+  now: number,
+): Route[] {
+  const nextSyncAt = now + SYNC_INTERVAL_HOURS[source] * millisecondsInHour;
   const getRecency = (route: Route) => Math.max(route.lastUsedAt, route.externalUpdatedAt ?? 0);
   return orderBy(routes, [getRecency], ['desc'])
     .filter((route) => route.source === source)
     .slice(0, PREFETCHED_ROUTE_COUNTS[source])
-    .filter((route) => route.track === null && route.distanceM <= MAX_ROUTE_DISTANCE_M);
+    .filter(({ distanceM }) => distanceM <= MAX_ROUTE_DISTANCE_M)
+    .filter(({ track }) => track === null || isExpired(track, nextSyncAt));
 }

@@ -23,3 +23,11 @@ test.each(['cancel', 'dismiss'])('the result %s gives null', async (type) => {
 
   expect(await deviceAuthBrowser.openAuthSession(AUTHORIZATION_URL)).toBeNull();
 });
+
+test('a phone without a browser gives a named error', async () => {
+  jest.mocked(openAuthSessionAsync).mockRejectedValue(new Error('No matching activity.'));
+
+  await expect(deviceAuthBrowser.openAuthSession(AUTHORIZATION_URL)).rejects.toMatchObject({
+    code: 'browser-unavailable',
+  });
+});

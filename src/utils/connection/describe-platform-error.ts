@@ -7,6 +7,7 @@ export function describePlatformError(code: PlatformErrorCode, source: PlatformS
   const name = PLATFORM_NAMES[source];
   const messages: Record<PlatformErrorCode, string> = {
     'platform-unavailable': `${name} is unavailable in Ridevane at the moment. You can still export a route from ${name} and import the file.`,
+    'browser-unavailable': `Couldn’t open the ${name} sign-in page. Check that this phone has a web browser.`,
     'access-denied': `You didn’t allow access, so nothing was read from ${name}.`,
     'invalid-redirect': `The reply from ${name} couldn’t be verified. Please connect again.`,
     'missing-scope': `Ridevane needs to read your ${name} routes. Connect again and leave that permission on.`,

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createActivities, createRoutes } from '@dev/fake-platforms/testing/account-fixtures';
 import {
@@ -41,6 +41,15 @@ test('the data is deleted when the server is unreachable', async () => {
   await harness.stopServer();
 
   expect(await harness.connection.disconnect()).toEqual({ isRevoked: false });
+
+  expect(listStoredKeys(harness)).toEqual([]);
+});
+
+test('tokens that cannot be read are still deleted', async () => {
+  const harness = await startSyncedHarness('activity', ACCOUNT);
+  vi.spyOn(harness.secureStore, 'readSecret').mockRejectedValue(new Error('Decryption failed.'));
+
+  await harness.connection.disconnect();
 
   expect(listStoredKeys(harness)).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { type Credentials, credentialsSchema } from '@ridevane/api-schema/oauth';
+import { attemptAsync } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import { PlatformError } from '@/domain/connection/platform-error';
@@ -22,9 +23,9 @@ export function createTokenManager({ source, gateway, secureStore, clock }: Plat
   let unsavedCredentials: Credentials | null = null;
 
   async function readCredentials() {
-    return (
-      unsavedCredentials ?? deserializeData(await secureStore.readSecret(key), credentialsSchema)
-    );
+    // Android rejects the read of a value that it can no longer decrypt, which counts as absent.
+    const [, text] = await attemptAsync(() => secureStore.readSecret(key));
+    return unsavedCredentials ?? deserializeData(text, credentialsSchema);
   }
 
   async function writeCredentials(credentials: Credentials) {

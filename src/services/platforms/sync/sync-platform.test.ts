@@ -95,6 +95,18 @@ test('an unreadable track does not stop the download of the others', async () =>
   expect(await harness.findRoute('Route 2')).toHaveProperty('track.fileId');
 });
 
+test('a track that would expire before the next sync is downloaded again', async () => {
+  const { connection, clock, findRoute } = await startSyncedHarness('activity', {
+    routes: createRoutes(1),
+  });
+  clock.advanceBy(6 * millisecondsInDay);
+
+  await connection.sync();
+
+  const expiresAt = clock.now() + 7 * millisecondsInDay;
+  expect(await findRoute('Route 1')).toMatchObject({ track: { expiresAt } });
+});
+
 test('purged routes come back without being asked for', async () => {
   const harness = await startSyncedHarness('activity', { routes: createRoutes(2) });
   harness.clock.advanceBy(8 * millisecondsInDay);

@@ -1,6 +1,7 @@
 import { isAuthorized } from '@/domain/connection/connection';
 import { getPlatformErrorCode } from '@/domain/connection/platform-error';
 import { selectRoutesToPrefetch } from '@/domain/connection/sync-policy';
+import type { Route } from '@/domain/library/route';
 import { RouteImportError } from '@/domain/route/route-import-error';
 
 import { downloadRouteGeometry } from './download-tracks';
@@ -14,12 +15,16 @@ function isRouteSpecific(error: unknown) {
 }
 
 async function prefetchRouteTracks(context: PlatformContext, client: PlatformClient) {
-  const { source, storage, connectionStore } = context;
-  const routes = selectRoutesToPrefetch(await storage.routes.listRecords(), source);
-  for (const [completedCount, { id }] of routes.entries()) {
+  const { source, storage, connectionStore, clock } = context;
+  const routes = selectRoutesToPrefetch(await storage.routes.listRecords(), source, clock.now());
+  const downloadTrack = (route: Route) => downloadRouteGeometry(context, client, route);
+  for (const [completedCount, route] of routes.entries()) {
     connectionStore.setProgress({ phase: 'tracks', completedCount, totalCount: routes.length });
     try {
-      await storage.routes.loadTrack(id, (route) => downloadRouteGeometry(context, client, route));
+      // loadTrack skips a route that the rider has opened meanwhile, but never renews a track.
+      await (route.track === null
+        ? storage.routes.loadTrack(route.id, downloadTrack)
+        : storage.routes.saveTrack(route.id, await downloadTrack(route)));
     } catch (error) {
       if (!isRouteSpecific(error)) throw error;
     }
