@@ -1,0 +1,13 @@
+import { captureRef } from 'react-native-view-shot';
+
+import type { ImageSharer } from '@/services/sharing/image-sharer';
+
+/** A desktop browser has no share sheet, so the image is downloaded. */
+export const previewImageSharer: ImageSharer = {
+  shareView: async (view) => {
+    const link = document.createElement('a');
+    link.href = await captureRef(view, { format: 'png', result: 'data-uri' });
+    link.download = 'ridevane-forecast.png';
+    link.click();
+  },
+};

@@ -1,0 +1,16 @@
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+
+import type { ImageSharer } from './image-sharer';
+
+const FILE_SCHEME = 'file://';
+
+export const deviceImageSharer: ImageSharer = {
+  // The file is not released here: on Android the receiving app reads it after the sheet closes.
+  shareView: async (view) => {
+    const location = await captureRef(view, { format: 'png' });
+    // iOS returns a path, and Android a URI.
+    const uri = location.startsWith(FILE_SCHEME) ? location : FILE_SCHEME + location;
+    await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
+  },
+};
