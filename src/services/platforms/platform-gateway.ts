@@ -33,7 +33,7 @@ export interface PlatformSession {
   signal: AbortSignal;
 }
 
-export interface AuthorizationRequest {
+interface AuthorizationRequest {
   redirectUrl: string;
   state: string;
 }
