@@ -1,6 +1,7 @@
 import type { Adapters } from '@/services/services';
 
 import { previewAuthBrowser } from './preview-auth-browser';
+import { previewImageSharer } from './preview-image-sharer';
 import { previewRouteFileSource } from './preview-route-file-source';
 import { PreviewRouteMap } from './preview-route-map';
 import { previewSecureStore } from './preview-secure-store';
@@ -12,6 +13,7 @@ export function createPreviewAdapters(): Partial<Adapters> {
   return {
     ...createPreviewStores(),
     authBrowser: previewAuthBrowser,
+    imageSharer: previewImageSharer,
     routeFileSource: previewRouteFileSource,
     secureStore: previewSecureStore,
     RouteMap: PreviewRouteMap,

@@ -10,6 +10,7 @@ import { type Adapters, createServices } from '@/services/services';
 import { createFakeEntitlementService } from '@dev/entitlement.fake';
 import { createFakeAuthBrowser } from '@dev/fakes/fake-auth-browser';
 import { createFakeClock } from '@dev/fakes/fake-clock';
+import { createFakeImageSharer } from '@dev/fakes/fake-image-sharer';
 import { createFakeNetworkMonitor } from '@dev/fakes/fake-network-monitor';
 import { createFakeRegionService } from '@dev/fakes/fake-region-service';
 import { createFakeRouteFileSource } from '@dev/fakes/fake-route-file-source';
@@ -43,6 +44,7 @@ export async function createTestPhone({ now = TEST_NOW, ...options }: TestPhoneO
     forecastClient: createStubForecastClient({ clock, weather: options.weather }),
     gateways: createStubGateways(),
     generateId: randomUUID,
+    imageSharer: createFakeImageSharer(),
     networkMonitor: createFakeNetworkMonitor(),
     regionService: createFakeRegionService(options.region),
     routeFileSource: createFakeRouteFileSource(),

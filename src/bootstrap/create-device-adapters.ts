@@ -13,6 +13,7 @@ import { deviceRegionService } from '@/services/region/device-region-service';
 import { deviceRouteFileSource } from '@/services/route-file-source/device-route-file-source';
 import { deviceSecureStore } from '@/services/secure-store/device-secure-store';
 import type { Adapters } from '@/services/services';
+import { deviceImageSharer } from '@/services/sharing/device-image-sharer';
 import { deviceFileStore } from '@/services/storage/device/device-file-store';
 import { deviceKeyValueStore } from '@/services/storage/device/device-key-value-store';
 
@@ -29,6 +30,7 @@ export function createDeviceAdapters({
     forecastClient: createHttpForecastClient(serverUrl),
     gateways: createHttpGateways(serverUrl),
     generateId: randomUUID,
+    imageSharer: deviceImageSharer,
     keyValueStore: deviceKeyValueStore,
     networkMonitor: createDeviceNetworkMonitor(serverUrl),
     regionService: deviceRegionService,

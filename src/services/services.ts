@@ -16,6 +16,7 @@ import { createPlatformServices } from './platforms/platform-services';
 import type { RegionService } from './region/region-service';
 import type { RouteFileSource } from './route-file-source/route-file-source';
 import type { SecureStore } from './secure-store/secure-store';
+import type { ImageSharer } from './sharing/image-sharer';
 import { createStorage } from './storage/storage';
 import type { StorageDependencies } from './storage/storage-context';
 
@@ -25,6 +26,7 @@ export interface Adapters extends StorageDependencies {
   entitlementService: EntitlementService;
   forecastClient: ForecastClient;
   gateways: Record<PlatformSource, PlatformGateway>;
+  imageSharer: ImageSharer;
   networkMonitor: NetworkMonitor;
   regionService: RegionService;
   routeFileSource: RouteFileSource;

@@ -8,6 +8,7 @@ import { useForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
 import { useRoutes } from '@/hooks/routes/use-routes';
 
 import { HomeHeader } from './home-header';
+import { ReconnectBanners } from './reconnect-banners';
 import { RouteRow } from '../route-row/route-row';
 import { EmptyRouteList } from '../routes/empty-route-list';
 import { Screen } from '../ui/screen';
@@ -49,6 +50,7 @@ export function HomeScreen() {
   if (routes?.length) return <HomeList routes={routes} />;
   return (
     <Screen>
+      <ReconnectBanners />
       <EmptyRouteList status={status} onRetry={() => void refetch()} />
     </Screen>
   );

@@ -14,7 +14,9 @@ type ToastContent = ComponentProps<typeof Banner> & { message: string };
 const TOAST_CONFIG: ToastConfig = {
   banner: ({ props, isVisible }: ToastConfigParams<ToastContent>) => (
     <View aria-hidden={!isVisible} className="w-full px-4">
-      <Banner {...props} />
+      <View className="rounded-card bg-ink p-0.5">
+        <Banner {...props} />
+      </View>
     </View>
   ),
 };
