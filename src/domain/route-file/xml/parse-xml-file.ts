@@ -9,9 +9,7 @@ import type { IncrementalTask } from '../../incremental-task';
 import { RouteImportError } from '../../route/route-import-error';
 import type { ParsedRouteFile } from '../parsed-route-file';
 
-const CHUNK_SIZE_BYTES = 32 * 1024;
-/** A file with no element by this offset is not XML, and is refused without reading the rest. */
-const MAX_ROOT_OFFSET_BYTES = 64 * 1024;
+const CHUNK_SIZE_BYTES = 192 * 1024;
 const SAX_OPTIONS = {
   keepCase: true,
   noscript: true,
@@ -51,10 +49,11 @@ export function* parseXmlFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFil
 
   const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf8' }));
   for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-    if (!parser.sawRoot && offset >= MAX_ROOT_OFFSET_BYTES) break;
     parser.write(
       decoder.decode(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES), { stream: true }),
     );
+    // A file with no element in its first chunk is not XML, so the rest is not worth reading.
+    if (!parser.sawRoot) break;
     yield;
   }
   if (!reader) throw new RouteImportError('unsupported-format', 'The file has no XML element.');
