@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import type { ImportDraft } from '@/hooks/import/import-draft';
 import { useSaveImport } from '@/hooks/import/use-save-import';
-import { suggestRouteName } from '@/utils/import/suggest-route-name';
 
 import { MatchingRouteOffer } from './matching-route-offer';
 import { NewRouteForm } from './new-route-form';
@@ -25,7 +24,7 @@ export function ImportReview({ draft, onPickFile }: ImportReviewProps) {
     return <SavedRideCard route={savedRoute} isNewRoute={!offeredRoute} />;
   if (savedRoute) return <Redirect href={`/route/${savedRoute.id}`} />;
   if (offeredRoute) {
-    const request = { name: suggestRouteName(draft), recording, target: { route: offeredRoute } };
+    const request = { name: offeredRoute.name, recording, target: { route: offeredRoute } };
     return (
       <MatchingRouteOffer
         draft={draft}

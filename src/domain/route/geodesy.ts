@@ -36,7 +36,7 @@ export function computeBearingDeg(from: Position, to: Position): number {
 /** The position at `fraction` of the great circle between two positions (spherical interpolation). */
 export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
   const angle = computeDistanceM(from, to) / EARTH_RADIUS_M;
-  if (fraction === 0 || angle === 0) return { lat: from.lat, lon: from.lon };
+  if (fraction === 0 || angle < Number.EPSILON) return { lat: from.lat, lon: from.lon };
   if (fraction === 1) return { lat: to.lat, lon: to.lon };
 
   const fromLat = from.lat * RADIANS_PER_DEGREE;

@@ -26,7 +26,7 @@ function findBatchEnd(data: Uint8Array, startOffset: number, definitions: Defini
 }
 
 function addBatch(file: ParsedRouteFile, batch: ParsedFit) {
-  file.name ??= batch.course?.name?.trim() || null;
+  if (batch.course?.name) file.name ??= batch.course.name;
   file.isCourse ||= batch.file_ids?.[0]?.type === 'course';
   for (const record of batch.records ?? []) {
     const { position_lat: lat = Number.NaN, position_long: lon = Number.NaN, timestamp } = record;
