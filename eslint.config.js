@@ -17,7 +17,16 @@ const ALLOWED_IMPORTS_BY_LAYER = {
   hooks: ['domain', 'services'],
   components: ['domain', 'hooks', 'utils', 'constants'],
   app: ['domain', 'hooks', 'utils', 'constants', 'components'],
-  bootstrap: ['domain', 'services', 'hooks', 'utils', 'constants', 'components', 'app'],
+  bootstrap: [
+    'domain',
+    'services',
+    'hooks',
+    'utils',
+    'constants',
+    'components',
+    'app',
+    'global.css',
+  ],
 };
 const layers = Object.keys(ALLOWED_IMPORTS_BY_LAYER);
 const layerZones = layers.map((layer) => ({
@@ -92,6 +101,9 @@ module.exports = defineConfig([
         { checkArguments: false, checkArrowFunctionBody: false },
       ],
       'sonarjs/prefer-read-only-props': 'off',
+      // These reject unions and optional arguments that TypeScript has checked.
+      'sonarjs/argument-type': 'off',
+      'sonarjs/function-return-type': 'off',
     },
   },
   {

@@ -1,5 +1,5 @@
-import { chromium, expect as expectLocator } from '@playwright/test';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { chromium, expect as playwrightExpect } from '@playwright/test';
+import { afterAll, beforeAll, onTestFinished, test } from 'vitest';
 
 import { getChromiumOptions } from '@dev/browser/chromium-options';
 import { PHONE_CONTEXT_OPTIONS, startPreview } from '@dev/browser/start-preview';
@@ -7,7 +7,7 @@ import { writeGpx } from '@dev/fixtures/route-files';
 import { generateTrack } from '@dev/fixtures/tracks';
 
 const BUNDLE_TIMEOUT_MILLISECONDS = 600_000;
-const expectVisible = (locator) => expectLocator(locator).toBeVisible({ timeout: 30_000 });
+const expect = playwrightExpect.configure({ timeout: 30_000 });
 
 let browser;
 let preview;
@@ -45,15 +45,15 @@ async function importNorthAndBack() {
   });
   await page.getByText('Out-and-back', { exact: true }).click();
   await page.getByRole('button', { name: 'Save route' }).click();
-  await expectVisible(page.getByText('Map and details'));
+  await expect(page.getByText('Why this score')).toBeVisible();
   return { page, errors };
 }
 
 test('an imported file reaches its verdict through the server, with no console error', async () => {
   const { page, errors } = await importNorthAndBack();
 
-  await expectVisible(page.getByLabel(/^Out\b.*tailwind/i));
-  await expectVisible(page.getByLabel(/^Back\b.*headwind/i));
+  await expect(page.getByLabel(/^Out\b.*tailwind/i)).toBeVisible();
+  await expect(page.getByLabel(/^Back\b.*headwind/i)).toBeVisible();
   expect(errors).toEqual([]);
 });
 
@@ -63,5 +63,5 @@ test('the verdict survives a reload while the server is unreachable', async () =
   await page.route(`${preview.backend.url}/**`, (route) => route.abort());
   await page.reload();
 
-  await expectVisible(page.getByLabel(/^Out\b.*tailwind/i));
+  await expect(page.getByLabel(/^Out\b.*tailwind/i)).toBeVisible();
 });

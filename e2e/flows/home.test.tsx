@@ -30,7 +30,7 @@ describe('Home', () => {
 
     await pressButton('Best ride this week: North road, Tomorrow 14:00, score 100, Great');
 
-    await screen.findByText('Map and details');
+    await screen.findByText('Why this score');
     expect(app.getPathnameWithParams()).toBe(`/route/${route.id}?start=${WEDNESDAY_14_00}`);
   });
 
@@ -39,7 +39,7 @@ describe('Home', () => {
 
     await pressButton('North road, Today 10:00, score 90, Great');
 
-    await screen.findByText('Map and details');
+    await screen.findByText('Why this score');
     expect(screen.getByLabelText('Ride Score 90 out of 100, Great')).toBeOnTheScreen();
   });
 

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { ComponentType } from 'react';
 
 import type { StoreListing } from '@/domain/entitlement/store-listing';
+import type { PlatformSource } from '@/domain/library/library-record';
 import type { RouteMapProps } from '@/domain/wind-map/wind-map';
 
 import type { AuthBrowser } from './auth-browser/auth-browser';
@@ -10,7 +11,6 @@ import type { EntitlementService } from './entitlement/entitlement-service';
 import type { ForecastClient } from './forecast/forecast-client';
 import { createForecastRefresher } from './forecast/forecast-refresher';
 import type { NetworkMonitor } from './network/network-monitor';
-import type { PlatformSource } from '@/domain/library/library-record';
 import type { PlatformGateway } from './platforms/platform-gateway';
 import { createPlatformServices } from './platforms/platform-services';
 import type { RegionService } from './region/region-service';

@@ -21,7 +21,14 @@ import { ScoreStrip } from '../score/score-strip';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
-export function BestRideCard({ route, summary }: { route: Route; summary: StartSummary }) {
+interface BestRideCardProps {
+  route: Route;
+  summary: StartSummary;
+  /** Set while other routes are still being scored. */
+  progress?: string;
+}
+
+export function BestRideCard({ route, summary, progress }: BestRideCardProps) {
   const units = useUnits();
   const region = useRegion();
   const now = useNow();
@@ -37,10 +44,11 @@ export function BestRideCard({ route, summary }: { route: Route; summary: StartS
       onPress={() => openRoute(route.id, summary.startAt)}
       className="active:opacity-80"
     >
-      <BestRideFrame>
+      <BestRideFrame progress={progress}>
         <View className="bg-inset" style={{ aspectRatio: SCENE_WIDTH / SCENE_HEIGHT }}>
           {preview && <RideHero scene={preview.scene} />}
         </View>
+        <View className="border-t-keyline border-onInk" />
         <ScoreStrip summary={summary} />
         <View className="flex-row items-center gap-2 p-4">
           <View className="flex-1 gap-1">

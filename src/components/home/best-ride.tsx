@@ -29,17 +29,24 @@ const NO_RIDE_TEXTS = {
 };
 
 export function BestRide({ routes, refresh }: { routes: Route[]; refresh: ForecastRefresh }) {
-  const bestRide = useBestRide(routes);
-  if (bestRide?.kind === 'found')
-    return <BestRideCard route={bestRide.route.record} summary={bestRide.summary} />;
+  const { bestRide, isScoring, scoredRouteCount } = useBestRide(routes);
+  const isBusy = isScoring || refresh.isRefreshing;
+  const isIncomplete = isBusy && scoredRouteCount < routes.length;
+  if (bestRide.kind === 'found') {
+    const progress = isIncomplete ? `${scoredRouteCount} of ${routes.length} checked` : undefined;
+    return (
+      <BestRideCard route={bestRide.route.record} summary={bestRide.summary} progress={progress} />
+    );
+  }
+  const { title, message } = NO_RIDE_TEXTS[bestRide.kind];
   return (
     <BestRideFrame>
-      {!bestRide || (bestRide.kind === 'no-forecast' && refresh.isRefreshing) ? (
+      {isIncomplete || (isBusy && bestRide.kind === 'no-forecast') ? (
         <LoadingState label="Finding your best ride…" />
       ) : (
         <View className="gap-2 p-4">
-          <Text variant="heading">{NO_RIDE_TEXTS[bestRide.kind].title}</Text>
-          <Text color="muted">{NO_RIDE_TEXTS[bestRide.kind].message}</Text>
+          <Text variant="heading">{title}</Text>
+          <Text color="muted">{message}</Text>
           {bestRide.kind === 'outside-riding-hours' && (
             <Button
               variant="secondary"

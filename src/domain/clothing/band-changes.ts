@@ -1,9 +1,9 @@
 import { round, sumBy } from 'es-toolkit';
 
-import type { SegmentConditions } from '../pacing/segment-conditions';
 import { type ClothingBand, getClothingBand } from './clothing-band';
 import { computeFeltTempC, isRaining } from './felt-temperature';
 import { findLongSlopes, type Slope } from './long-slopes';
+import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** A band changes only this far past its boundary, so that the plan does not alternate. */
 const HYSTERESIS_C = 1;

@@ -1,10 +1,10 @@
 import { difference, uniq } from 'es-toolkit';
 
-import type { SegmentConditions } from '../pacing/segment-conditions';
 import { type BandChange, findBandChanges } from './band-changes';
 import { CLOTHING_BANDS, type ClothingBand } from './clothing-band';
 import { isRaining } from './felt-temperature';
 import { BASE_OUTFITS, type Garment, POCKET_LAYERS } from './garments';
+import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
 const SHOWER_PROBABILITY_PERCENT = 50;

@@ -36,19 +36,13 @@ export function compareStarts(first: StartSummary, second: StartSummary): number
   return compareQuality(first, second) || first.startAt - second.startAt;
 }
 
-function findBestStart(summaries: StartSummary[]): StartSummary | null {
+function findBestStart({ summaries, timeZone }: ScoredRoute, { now, ridingHours }: StartCriteria) {
   let best: StartSummary | null = null;
   for (const summary of summaries) {
-    if (!best || compareStarts(summary, best) < 0) best = summary;
+    const isBetter: boolean = summary.startAt >= now && (!best || compareStarts(summary, best) < 0);
+    if (isBetter && isWithinRidingHours(summary, ridingHours, timeZone)) best = summary;
   }
   return best;
-}
-
-function listEligibleStarts(route: ScoredRoute, { now, ridingHours }: StartCriteria) {
-  return route.summaries.filter(
-    (summary) =>
-      summary.startAt >= now && isWithinRidingHours(summary, ridingHours, route.timeZone),
-  );
 }
 
 /** The best start of each calendar day in the next 48 hours, in time order. */
@@ -57,10 +51,12 @@ export function selectChips(route: ScoredRoute, criteria: StartCriteria): StartS
     ({ startAt }) => startAt <= criteria.now + CHIP_HORIZON_MILLISECONDS,
   );
   const summariesByDay = groupBy(
-    listEligibleStarts({ ...route, summaries }, criteria),
+    summaries,
     ({ startAt }) => getLocalTime(startAt, route.timeZone).epochDay,
   );
-  return Object.values(summariesByDay).flatMap((daySummaries) => findBestStart(daySummaries) ?? []);
+  return Object.values(summariesByDay).flatMap(
+    (daySummaries) => findBestStart({ ...route, summaries: daySummaries }, criteria) ?? [],
+  );
 }
 
 export function selectBestRide<Route extends ScoredRoute>(
@@ -69,7 +65,7 @@ export function selectBestRide<Route extends ScoredRoute>(
 ): BestRide<Route> {
   const [best] = routes
     .flatMap((route) => {
-      const summary = findBestStart(listEligibleStarts(route, criteria));
+      const summary = findBestStart(route, criteria);
       return summary ? { route, summary } : [];
     })
     .sort(

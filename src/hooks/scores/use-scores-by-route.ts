@@ -1,4 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useId, useState } from 'react';
 
 import type { Route } from '@/domain/library/route';
 import type { StartSummary } from '@/domain/verdict/verdict';
@@ -6,27 +7,34 @@ import type { StartSummary } from '@/domain/verdict/verdict';
 import { useScoresQuery } from './use-scores-query';
 
 /**
- * Scores many routes one after another, behind the visible rows. When an input changes, only the
- * routes that it affects are scored again, and the previous result stays until they are.
+ * Scores many routes one after another, behind the visible rows, and reports each as it finishes.
+ * When an input changes, only the routes that it affects are scored again.
  */
 export function useScoresByRoute(routes: Route[], listStarts: (timeZone: string) => number[]) {
+  const [summariesByRouteId, setSummariesByRouteId] = useState(new Map<string, StartSummary[]>());
   const buildScoresQuery = useScoresQuery();
   const queries = routes.flatMap((route) =>
     route.forecast && route.timeZone !== null
       ? { routeId: route.id, options: buildScoresQuery(route, listStarts(route.timeZone), 'low') }
       : [],
   );
-  return useQuery({
-    queryKey: ['scores-by-route', queries.map(({ options }) => options.queryKey)],
+  const { isFetching } = useQuery({
+    queryKey: ['scores-by-route', useId(), queries.map(({ options }) => options.queryKey)],
+    // The default hash sorts every object in the key, on every render.
+    queryKeyHashFn: JSON.stringify,
     queryFn: async ({ client, signal }) => {
-      const summariesByRouteId = new Map<string, StartSummary[]>();
       for (const { routeId, options } of queries) {
-        if (signal.aborted) break;
         // An unreadable route reports that in its own row and must not hide the others.
-        summariesByRouteId.set(routeId, await client.fetchQuery(options).catch(() => []));
+        const summaries = await client.query(options).catch(() => []);
+        if (signal.aborted) break;
+        setSummariesByRouteId((current) =>
+          current.get(routeId) === summaries ? current : new Map(current).set(routeId, summaries),
+        );
       }
-      return summariesByRouteId;
+      return null;
     },
-    placeholderData: keepPreviousData,
+    staleTime: 0,
+    gcTime: 0,
   });
+  return { summariesByRouteId, isScoring: isFetching };
 }

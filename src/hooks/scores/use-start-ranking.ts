@@ -32,7 +32,7 @@ export function useStartRanking(
     startAt === null || timeZone === null
       ? []
       : [getInstant(getLocalTime(startAt, phoneTimeZone), timeZone)];
-  const { data: summariesByRouteId, isFetching } = useScoresByRoute(
+  const { summariesByRouteId, isScoring } = useScoresByRoute(
     startAt === null ? [] : routes,
     listStarts,
   );
@@ -40,12 +40,12 @@ export function useStartRanking(
 
   const rankedRoutes = routes.map((route) => {
     const [routeStartAt] = listStarts(route.timeZone);
-    const summaries = summariesByRouteId?.get(route.id) ?? [];
+    const summaries = summariesByRouteId.get(route.id) ?? [];
     return {
       route,
       summary: summaries.find((summary) => summary.startAt === routeStartAt) ?? null,
     };
   });
-  if (isFetching && rankedRoutes.every(({ summary }) => summary === null)) return undefined;
+  if (isScoring && rankedRoutes.every(({ summary }) => summary === null)) return undefined;
   return rankedRoutes.sort(compareRankedRoutes);
 }
