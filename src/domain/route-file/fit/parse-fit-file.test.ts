@@ -106,6 +106,15 @@ describe('big-endian messages', () => {
     expect(file).toMatchObject({ points: [expectedPoint], isIncomplete: true });
   });
 
+  test('are read up to the batch that the decoder rejects', () => {
+    const records = range(1000).map(() => `00 ${POSITION}`);
+    const definitionWithReservedBits = '50 01 01 0014 00';
+    const file = parseMessages(RECORD_DEFINITION, ...records, definitionWithReservedBits);
+
+    expect(file.points.length).toBeGreaterThan(500);
+    expect(file.isIncomplete).toBe(true);
+  });
+
   test('keep compressed times beyond the size of a batch', () => {
     const timedRecord = ['41 00 01 0014 03 fd0486 000485 010485', `01 40000000 ${POSITION}`];
     const compressedRecords = range(1, 1001).map(

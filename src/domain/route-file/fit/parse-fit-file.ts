@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 
 import {
@@ -25,6 +26,17 @@ function findBatchEnd(data: Uint8Array, startOffset: number, definitions: Defini
   return offset;
 }
 
+/** Undefined if the decoder rejects the file, by its callback or by throwing. */
+function decodeFitFile(buffer: ArrayBuffer): ParsedFit | undefined {
+  let result: ParsedFit | undefined;
+  attempt(() =>
+    new FitParser().parse(buffer, (_, parsedFit) => {
+      result = parsedFit;
+    }),
+  );
+  return result;
+}
+
 function addBatch(file: ParsedRouteFile, batch: ParsedFit) {
   if (batch.course?.name) file.name ??= batch.course.name;
   file.isCourse ||= batch.file_ids?.[0]?.type === 'course';
@@ -45,17 +57,17 @@ function addBatch(file: ParsedRouteFile, batch: ParsedFit) {
 export function* parseFitFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFile> {
   const { data, hasDeclaredSize } = extractMessageData(bytes);
   const file = { name: null, points: [], isCourse: false, isIncomplete: !hasDeclaredSize };
-  const parser = new FitParser();
   const definitions: Definitions = new Map();
   let offset = 0;
 
   while (offset < data.length) {
     const earlierDefinitions = [...definitions.values()].map((definition) => definition.bytes);
     const endOffset = findBatchEnd(data, offset, definitions);
-    if (endOffset === offset) return { ...file, isIncomplete: true };
-
     const messages = [...earlierDefinitions, data.subarray(offset, endOffset)];
-    parser.parse(assembleFitFile(bytes, messages), (_, batch) => batch && addBatch(file, batch));
+    const batch = decodeFitFile(assembleFitFile(bytes, messages));
+    if (!batch || endOffset === offset) return { ...file, isIncomplete: true };
+
+    addBatch(file, batch);
     offset = endOffset;
     yield;
   }
