@@ -68,6 +68,18 @@ test('Reconnect restores an expired connection', async () => {
   expect(await screen.findByLabelText('Strava, Connected')).toBeOnTheScreen();
 });
 
+test('Home leads to Connections when an automatic sync finds the sign-in expired', async () => {
+  const phone = await launchConnected('activity', ['Coast']);
+  phone.gateways.activity.state.errorCode = 'authorization-expired';
+  phone.clock.advanceBy(2 * millisecondsInDay);
+  const app = restartApp(phone);
+
+  await pressButton('Reconnect');
+
+  expect(await screen.findByLabelText('Strava, Expired')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/connections');
+});
+
 test('a failed disconnect is shown and can be repeated', async () => {
   const phone = await launchConnected('activity', ['Coast']);
   jest.spyOn(phone.keyValueStore, 'deleteKeys').mockRejectedValueOnce(new Error('Write failed.'));
