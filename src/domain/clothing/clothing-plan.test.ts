@@ -75,3 +75,11 @@ test('a waterproof replaces the wind jacket', () => {
 test('a ride that ends in the dark needs lights', () => {
   expect(planStretches({}, { isDark: true }).needsLights).toBe(true);
 });
+
+test('overshoes are worn from a cold start', () => {
+  expect(planStretches({ apparentC: 2 }, { apparentC: 12 }).wornAtStart).toContain('overshoes');
+});
+
+test('overshoes are not carried from a mild start', () => {
+  expect(planStretches({ apparentC: 12 }, { apparentC: 2 }).carried).not.toContain('overshoes');
+});

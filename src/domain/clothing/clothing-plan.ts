@@ -8,6 +8,7 @@ import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
 const SHOWER_PROBABILITY_PERCENT = 50;
+const OVERSHOES_BAND = 1;
 
 export interface LayerChange {
   action: 'add' | 'remove';
@@ -25,9 +26,17 @@ export interface ClothingPlan {
   needsLights: boolean;
 }
 
-function listGarments(band: ClothingBand, warmestBand: ClothingBand, hasWaterproof: boolean) {
+interface RideKit {
+  startBand: ClothingBand;
+  warmestBand: ClothingBand;
+  hasWaterproof: boolean;
+}
+
+function listGarments(band: ClothingBand, { startBand, warmestBand, hasWaterproof }: RideKit) {
   const layers = CLOTHING_BANDS.slice(band, warmestBand)
     .flatMap((layerBand) => POCKET_LAYERS[layerBand])
+    // Overshoes are worth wearing from a cold start, but not putting on for one descent.
+    .filter((garment) => garment !== 'overshoes' || startBand <= OVERSHOES_BAND)
     // A waterproof also stops the wind, so one jacket is enough.
     .map((garment) => (garment === 'wind-jacket' && hasWaterproof ? 'waterproof' : garment));
   return uniq([...BASE_OUTFITS[warmestBand], ...layers]);
@@ -43,7 +52,7 @@ export function planClothing(ride: SegmentConditions[], coldSensitivity: number)
     ride.some(({ precipProb }) => precipProb !== null && precipProb >= SHOWER_PROBABILITY_PERCENT);
 
   const listWorn = (band: ClothingBand, isWet: boolean) => {
-    const garments = listGarments(band, warmestBand, hasWaterproof);
+    const garments = listGarments(band, { startBand, warmestBand, hasWaterproof });
     return isWet ? uniq<Garment>([...garments, 'waterproof']) : garments;
   };
   const buildLayerChange = ({ conditions, fromBand, toBand, terrain }: BandChange): LayerChange => {

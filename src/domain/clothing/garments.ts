@@ -16,7 +16,7 @@ export const GARMENTS_BY_BODY_PART = {
     'wind-jacket',
     'waterproof',
   ],
-  hands: ['mitts', 'liner-gloves', 'long-gloves', 'winter-gloves', 'lobster-gloves', 'overmitts'],
+  hands: ['mitts', 'liner-gloves', 'long-gloves', 'winter-gloves', 'overmitts'],
   legs: ['shorts', 'knee-warmers', 'leg-warmers', 'thermal-tights', 'windproof-tights'],
   feet: ['light-socks', 'wool-socks', 'toe-covers', 'overshoes', 'thermal-overshoes'],
 } as const;
@@ -29,12 +29,13 @@ export const BODY_PARTS = Object.keys(GARMENTS_BY_BODY_PART) as BodyPart[];
 /** What is worn throughout a ride whose warmest part is in this band. */
 export const BASE_OUTFITS: Record<ClothingBand, Garment[]> = {
   0: [
-    'balaclava',
+    'thermal-cap',
+    'neck-warmer',
     'thermal-base-layer',
     'thermal-jersey',
     'winter-jacket',
     'liner-gloves',
-    'lobster-gloves',
+    'winter-gloves',
     'windproof-tights',
     'wool-socks',
     'thermal-overshoes',

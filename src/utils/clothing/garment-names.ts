@@ -30,7 +30,6 @@ export const GARMENT_NAMES: Record<Garment, string> = {
   'liner-gloves': 'liner gloves',
   'long-gloves': 'full-finger gloves',
   'winter-gloves': 'winter gloves',
-  'lobster-gloves': 'lobster gloves',
   overmitts: 'windproof overmitts',
   shorts: 'bib shorts',
   'knee-warmers': 'knee warmers',
