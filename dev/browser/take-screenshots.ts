@@ -5,14 +5,12 @@ import { PHONE_CONTEXT_OPTIONS, startPreview } from './start-preview';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 
-async function saveScreenshots(page: Page, name: string) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(
-      () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
-    );
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png` });
-  }
+async function saveScreenshot(page: Page, name: string, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
+  );
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png` });
 }
 
 async function scrollToHeading(page: Page, name: string) {
@@ -33,18 +31,18 @@ try {
     .getByRole('button', { name: /^Best ride this week/ })
     .filter({ hasNotText: 'checked' });
   await bestRide.waitFor();
-  await saveScreenshots(page, 'home');
+  await saveScreenshot(page, 'home', 'light');
 
   await bestRide.click();
   await page.getByText('Why this score').waitFor();
-  await saveScreenshots(page, 'verdict');
+  await saveScreenshot(page, 'verdict', 'dark');
 
   await scrollToHeading(page, 'Wind along the route');
-  await saveScreenshots(page, 'wind');
+  await saveScreenshot(page, 'wind', 'light');
 
   await page.getByRole('button', { name: 'Heatmap' }).click();
   await page.getByLabel(/best start$/).waitFor();
-  await saveScreenshots(page, 'heatmap');
+  await saveScreenshot(page, 'heatmap', 'dark');
 } finally {
   await preview.close();
 }
