@@ -8,6 +8,7 @@
     <style>
       html {
         height: 100%;
+        overflow: hidden;
         background: #3a372f;
       }
       /* The transform keeps fixed-position sheets inside the phone-width body. */
@@ -15,7 +16,7 @@
         height: 100%;
         max-width: 430px;
         margin: 0 auto !important;
-        overflow: hidden;
+        overflow: clip;
         transform: translateZ(0);
       }
       #root {

@@ -10,7 +10,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/use-theme';
 
-const CELL_CLASS_NAME = 'h-[46px] flex-1 p-[1.5px]';
+const CELL_CLASS_NAME = 'h-[46px] p-[1.5px]';
 
 /** A start that is past, not yet scored or beyond the forecast. */
 export const EmptyCell = memo(function EmptyCell({ label }: { label: string }) {
