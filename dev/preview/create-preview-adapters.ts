@@ -13,6 +13,7 @@ export function createPreviewAdapters(): Partial<Adapters> {
   return {
     ...createPreviewStores(),
     authBrowser: previewAuthBrowser,
+    clearMapCache: () => Promise.resolve(),
     imageSharer: previewImageSharer,
     routeFileSource: previewRouteFileSource,
     secureStore: previewSecureStore,

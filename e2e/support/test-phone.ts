@@ -39,6 +39,7 @@ export async function createTestPhone({ now = TEST_NOW, ...options }: TestPhoneO
   const adapters = {
     ...createMemoryStores(),
     authBrowser: createFakeAuthBrowser(),
+    clearMapCache: jest.fn(() => Promise.resolve()),
     clock,
     entitlementService: createFakeEntitlementService({ clock, state: options.entitlement }),
     forecastClient: createStubForecastClient({ clock, weather: options.weather }),

@@ -1,3 +1,4 @@
+import { clearData } from '@rnmapbox/maps';
 import { randomUUID } from 'expo-crypto';
 import { SymbolView } from 'expo-symbols';
 
@@ -24,6 +25,7 @@ export function createDeviceAdapters({
 }: AppConfig): Adapters {
   return {
     authBrowser: deviceAuthBrowser,
+    clearMapCache: clearData,
     clock: systemClock,
     entitlementService: deviceEntitlementService,
     fileStore: deviceFileStore,

@@ -23,6 +23,8 @@ import type { StorageDependencies } from './storage/storage-context';
 /** Everything outside the app's own logic. An entry point supplies one of each. */
 export interface Adapters extends StorageDependencies {
   authBrowser: AuthBrowser;
+  /** Deletes cached map tiles, which show where the rider looked. */
+  clearMapCache: () => Promise<void>;
   entitlementService: EntitlementService;
   forecastClient: ForecastClient;
   gateways: Record<PlatformSource, PlatformGateway>;
