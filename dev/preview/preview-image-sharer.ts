@@ -4,9 +4,9 @@ import type { ImageSharer } from '@/services/sharing/image-sharer';
 
 /** A desktop browser has no share sheet, so the image is downloaded. */
 export const previewImageSharer: ImageSharer = {
-  shareView: async (view) => {
+  shareView: async (viewRef) => {
     const link = document.createElement('a');
-    link.href = await captureRef(view, { format: 'png', result: 'data-uri' });
+    link.href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
     link.download = 'ridevane-forecast.png';
     link.click();
   },

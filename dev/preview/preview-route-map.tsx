@@ -17,12 +17,13 @@ const SIMPLIFY_TOLERANCE = 1.5;
 
 type Projection = (coordinate: number[]) => PlanePoint;
 
+const getPosition = ([lon = 0, lat = 0]: number[]) => ({ lon, lat });
+
 function createProjection(
   { sw, ne }: WindMap['bounds'],
   width: number,
   height: number,
 ): Projection {
-  const getPosition = ([lon = 0, lat = 0]: number[]) => ({ lon, lat });
   const projectCoordinate = (coordinate: number[]) =>
     projectToPlane(getPosition(coordinate), getPosition(sw));
   const fitToFrame = createFitTransform([sw, ne].map(projectCoordinate), {

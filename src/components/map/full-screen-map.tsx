@@ -1,6 +1,6 @@
+import { StatusBar } from 'expo-status-bar';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StatusBar } from 'expo-status-bar';
 
 import type { WindMap } from '@/domain/wind-map/wind-map';
 import { useServices } from '@/hooks/use-services';

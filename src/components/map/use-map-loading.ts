@@ -38,7 +38,7 @@ export function useMapLoading(onSnapshot: RouteMapProps['onSnapshot']) {
     },
     // Neither native view emits onDidFinishRenderingMapFully.
     onMapIdle: () => {
-      if (!onSnapshot || isSnapshotSettledRef.current) return;
+      if (!onSnapshot || !isStyleLoadedRef.current || isSnapshotSettledRef.current) return;
       mapRef.current?.takeSnap(true).then(settleSnapshot, () => settleSnapshot(null));
     },
   };

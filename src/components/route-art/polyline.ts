@@ -10,6 +10,9 @@ export interface Frame extends PlanePoint {
   height: number;
 }
 
+/** Off centre, so that the arrows of a line and of its reverse alternate instead of meeting. */
+const ARROW_PHASE = 0.25;
+
 const generatePath = line<PlanePoint>(
   ({ x }) => x,
   ({ y }) => y,
@@ -67,7 +70,7 @@ export function listTransformsAlong(points: PlanePoint[], spacing: number): stri
   return range(count).map((index) => {
     const { start, end, fraction } = findEdgeAtDistance(
       measuredPoints,
-      ((index + 0.5) / count) * length,
+      ((index + ARROW_PHASE) / count) * length,
     );
     const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
     const angleDeg = Math.atan2(deltaY, deltaX) / RADIANS_PER_DEGREE;

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveBasis } from 'd3-shape';
 import { chunk, mean } from 'es-toolkit';
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { SkyColors } from '@/constants/scene-colors';
 
@@ -13,6 +13,7 @@ const MIN_HILL_HEIGHT = 14;
 const scaleAmplitude = scaleLinear([0, 150, 1200], [4, 34, 84]).clamp(true);
 /** Keeps the outlines of shapes that span the scene out of sight at its sides. */
 const OVERSCAN = 4;
+const ROAD_PATH = `M${-OVERSCAN} ${HORIZON_Y}H${SCENE_WIDTH + OVERSCAN}v${SCENE_HEIGHT}H${-OVERSCAN}z`;
 const FAR_HILL_HEIGHTS = [0.7, 1, 0.8, 0.35, 0.6, 0.95, 0.5, 0.75, 1];
 const POPLAR_PATH = 'M0-8c-15 0-13-30 0-52c13 22 15 52 0 52zM0 0v-34m0 16l5-7m-5 0l-4-6';
 const POPLARS = [
@@ -62,13 +63,7 @@ export function SceneLandscape({ elevationsM, colors }: SceneLandscapeProps) {
           />
         ))}
       </G>
-      <Rect
-        x={-OVERSCAN}
-        y={HORIZON_Y}
-        width={SCENE_WIDTH + 2 * OVERSCAN}
-        height={SCENE_HEIGHT}
-        fill={colors.road}
-      />
+      <Path d={ROAD_PATH} fill={colors.road} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { SCENE_COLORS } from '@/constants/scene-colors';
 import type { RideScene } from '@/domain/ride-scene/build-ride-scene';
 
 /** Points down, which is where a wind from 0° blows to. */
-const ARROW_PATH = 'M0-17q4 8 0 16t0 18m-5-5l5 5 3-6.5';
+const ARROW_PATH = 'M0-17v4m0 5v24m-4.5-6l4.5 6 4.5-6';
 const ARROWS_PER_MS = 2;
 /** In the order that they appear as the wind rises. */
 const ARROW_POSITIONS = [

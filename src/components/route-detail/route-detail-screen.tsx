@@ -9,13 +9,13 @@ import { DetailSections } from './detail-sections';
 import { RouteHeader } from './route-header';
 import { RouteHero } from './route-hero';
 import { StartRow } from './start-row';
-import { VerdictCard } from './verdict-card';
 import { VerdictFooter } from './verdict-footer';
+import { VerdictPlaceholder } from './verdict-placeholder';
+import { VerdictSummary } from './verdict-summary';
 import { ForecastAgeBanner } from '../forecast/forecast-age-banner';
-import { ForecastUnavailable } from '../forecast/forecast-unavailable';
 import { PacingRow } from '../replay/pacing-row';
+import { Card } from '../ui/card';
 import { ListGroup } from '../ui/list-group';
-import { LoadingState } from '../ui/loading-state';
 import { Screen } from '../ui/screen';
 
 export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInputs }) {
@@ -52,7 +52,11 @@ export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInpu
               fetchedAt={route.forecast?.fetchedAt ?? null}
               refresh={forecastRefresh}
             />
-            <VerdictCard verdict={detail.verdict} startRow={startRow} pacingRow={pacingRow} />
+            <Card>
+              <VerdictSummary verdict={detail.verdict} />
+              <View className="border-y border-divider">{startRow}</View>
+              {pacingRow}
+            </Card>
             <VerdictFooter
               route={route}
               onShowDetail={() => scrollRef.current?.scrollTo({ y: verdictHeightRef.current })}
@@ -62,11 +66,7 @@ export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInpu
         </>
       ) : (
         <>
-          {isComputing || (forecastRefresh.isRefreshing && !forecastRefresh.hasFailed) ? (
-            <LoadingState label="Reading the wind" />
-          ) : (
-            <ForecastUnavailable refresh={forecastRefresh} />
-          )}
+          <VerdictPlaceholder isComputing={isComputing} refresh={forecastRefresh} />
           <ListGroup>
             {startRow}
             {pacingRow}

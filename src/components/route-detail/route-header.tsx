@@ -26,6 +26,7 @@ export function RouteHeader({ route, sky }: { route: Route; sky: Sky | null }) {
       <Stack.Screen
         options={{
           title: route.name,
+          headerTitleAlign: 'center',
           headerStyle: { backgroundColor: sky ? SKY_COLORS[sky].sky : theme.colors.ground },
           headerTintColor: THEME_COLORS[scheme].ink,
           // From iOS 26 a swipe anywhere goes back by default, which would capture the chart's drag.

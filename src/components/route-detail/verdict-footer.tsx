@@ -16,9 +16,9 @@ export function VerdictFooter({ route, onShowDetail }: { route: Route; onShowDet
         <Pressable
           role="button"
           onPress={onShowDetail}
-          className="min-h-11 flex-row items-center gap-1 active:opacity-60"
+          className="min-h-11 flex-row items-center gap-1 px-2 active:opacity-60"
         >
-          <Text variant="smallStrong">Map and details</Text>
+          <Text variant="smallStrong">Details</Text>
           <Icon name="expand" size={16} />
         </Pressable>
       </View>

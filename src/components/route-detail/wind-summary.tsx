@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { classifyWind } from '@/domain/forecast/wind';
 import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
-import { classifyWind } from '@/domain/forecast/wind';
 import { describeHalfWind, getHalfLabels } from '@/utils/verdict/wind-text';
 
 import { getWindTextColor } from './wind-text-color';

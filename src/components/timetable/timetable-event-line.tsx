@@ -6,8 +6,8 @@ import type { Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
 import { describePointWeather } from '@/utils/route-detail/point-weather-text';
 
-import { getWindTextColor } from '../route-detail/wind-text-color';
 import { useRideTimeFormatter } from '../route-detail/use-ride-time-formatter';
+import { getWindTextColor } from '../route-detail/wind-text-color';
 import { Text } from '../ui/text';
 
 interface TimetableEventLineProps {

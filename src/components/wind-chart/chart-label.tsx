@@ -2,6 +2,7 @@ import { Text, type TextAnchor } from 'react-native-svg';
 
 import { type ColorName, FONT_FAMILIES } from '@/constants/theme';
 
+import { TITLE_GAP } from './chart-layout';
 import { useTheme } from '../ui/use-theme';
 
 interface ChartLabelProps {
@@ -25,6 +26,21 @@ export function ChartLabel({ x, y, anchor = 'start', color = 'muted', children }
     >
       {children}
     </Text>
+  );
+}
+
+interface PanelTitleProps {
+  left: number;
+  top: number;
+  children: string;
+}
+
+/** Clears the cursor, which rests at `left`. */
+export function PanelTitle({ left, top, children }: PanelTitleProps) {
+  return (
+    <ChartLabel x={left + 5} y={top - TITLE_GAP}>
+      {children}
+    </ChartLabel>
   );
 }
 

@@ -3,14 +3,17 @@ import { area, line } from 'd3-shape';
 
 import type { ChartSample } from '@/domain/route-detail/chart-samples';
 
-export const CHART_HEIGHT = 282;
+export const CHART_HEIGHT = 300;
 const CHART_MARGIN = { left: 34, right: 16 };
+
+/** Between a panel and the baseline of its title. */
+export const TITLE_GAP = 7;
 
 /** The bottom and top edge of each panel. */
 export const PANEL_RANGES = {
-  wind: [148, 24],
-  weather: [208, 174],
-  elevation: [258, 230],
+  wind: [152, 28],
+  weather: [214, 182],
+  elevation: [274, 244],
 } as const;
 
 /** What the panels share: the samples and their horizontal positions. */

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { Line, Rect } from 'react-native-svg';
+import { Line } from 'react-native-svg';
 
 import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 import { useUnits } from '@/hooks/units/use-units';
@@ -7,11 +7,12 @@ import { formatNumber } from '@/utils/units/format-number';
 import { getDistanceScale } from '@/utils/units/unit-scales';
 
 import { ChartLabel } from './chart-label';
-import { type ChartPlot, PANEL_RANGES } from './chart-layout';
+import { type ChartPlot, PANEL_RANGES, TITLE_GAP } from './chart-layout';
 import { MapMarker } from '../map/map-marker';
 import { useTheme } from '../ui/use-theme';
 
 const [WIND_BOTTOM, WIND_TOP] = PANEL_RANGES.wind;
+const CROSSWIND_Y = WIND_BOTTOM + 4;
 const [AXIS_Y] = PANEL_RANGES.elevation;
 
 /** The shared axis, and what is placed along it: the turn, the stops and strong crosswind. */
@@ -27,13 +28,15 @@ export function DistanceAxis({ plot, detail }: { plot: ChartPlot; detail: RouteD
   return (
     <>
       {verdict.crosswindStretches.map(({ fromM, toM }) => (
-        <Rect
+        <Line
           key={fromM}
-          x={scaleX(fromM)}
-          y={WIND_BOTTOM + 1}
-          width={Math.max(scaleX(toM) - scaleX(fromM), 1)}
-          height={5}
-          fill={colors.crosswind}
+          x1={scaleX(fromM)}
+          x2={scaleX(toM)}
+          y1={CROSSWIND_Y}
+          y2={CROSSWIND_Y}
+          stroke={colors.crosswind}
+          strokeWidth={5}
+          strokeLinecap="round"
         />
       ))}
       <Line
@@ -44,7 +47,7 @@ export function DistanceAxis({ plot, detail }: { plot: ChartPlot; detail: RouteD
         stroke={colors.muted}
         strokeDasharray="1 3"
       />
-      <ChartLabel x={turnX} y={15} anchor="middle">
+      <ChartLabel x={turnX} y={WIND_TOP - TITLE_GAP} anchor="middle">
         {verdict.loop === 'oneway' ? 'Halfway' : 'Turn'}
       </ChartLabel>
       <Line x1={left} x2={right} y1={AXIS_Y} y2={AXIS_Y} stroke={colors.ink} />

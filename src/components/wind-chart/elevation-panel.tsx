@@ -4,8 +4,8 @@ import { Path } from 'react-native-svg';
 import { useUnits } from '@/hooks/units/use-units';
 import { formatElevation } from '@/utils/units/format-measurement';
 
-import { ChartLabel } from './chart-label';
-import { type ChartPlot, formatAreaPath, PANEL_RANGES } from './chart-layout';
+import { ChartLabel, PanelTitle } from './chart-label';
+import { type ChartPlot, formatAreaPath, PANEL_RANGES, TITLE_GAP } from './chart-layout';
 import { useTheme } from '../ui/use-theme';
 
 /** Keeps a bridge in flat country from looking like a mountain. */
@@ -18,9 +18,9 @@ export function ElevationPanel({ plot }: { plot: ChartPlot }) {
   const elevationsM = plot.samples.flatMap(({ elevationM }) => elevationM ?? []);
   if (elevationsM.length === 0) {
     return (
-      <ChartLabel x={plot.left} y={BOTTOM - 14}>
+      <PanelTitle left={plot.left} top={TOP}>
         No elevation data
-      </ChartLabel>
+      </PanelTitle>
     );
   }
 
@@ -28,10 +28,10 @@ export function ElevationPanel({ plot }: { plot: ChartPlot }) {
   const scaleY = scaleLinear([minM, Math.max(maxM, minM + MIN_AXIS_EXTENT_M)], [BOTTOM - 3, TOP]);
   return (
     <>
-      <ChartLabel x={plot.left} y={TOP - 4}>
+      <PanelTitle left={plot.left} top={TOP}>
         Elevation
-      </ChartLabel>
-      <ChartLabel x={plot.right} y={TOP - 4} anchor="end">
+      </PanelTitle>
+      <ChartLabel x={plot.right} y={TOP - TITLE_GAP} anchor="end">
         {`${formatElevation(minM, units)} to ${formatElevation(maxM, units)}`}
       </ChartLabel>
       <Path

@@ -6,12 +6,18 @@ import { formatRain } from '@/utils/units/format-measurement';
 import { formatNumber } from '@/utils/units/format-number';
 import { getTemperatureScale } from '@/utils/units/unit-scales';
 
-import { AxisValue, ChartLabel } from './chart-label';
-import { type ChartPlot, formatAreaPath, formatLinePath, PANEL_RANGES } from './chart-layout';
+import { AxisValue, ChartLabel, PanelTitle } from './chart-label';
+import {
+  type ChartPlot,
+  formatAreaPath,
+  formatLinePath,
+  PANEL_RANGES,
+  TITLE_GAP,
+} from './chart-layout';
 import { useTheme } from '../ui/use-theme';
 
 /** Keeps drizzle from filling the panel. */
-const MIN_RAIN_AXIS_MM_PER_H = 2;
+const MIN_RAIN_AXIS_MM_PER_H = 1;
 const [BOTTOM, TOP] = PANEL_RANGES.weather;
 
 /** Temperature as a line, over rain as an area. */
@@ -33,14 +39,14 @@ export function WeatherPanel({ plot }: { plot: ChartPlot }) {
 
   return (
     <>
-      <ChartLabel x={plot.left} y={TOP - 6}>{`Temperature, ${symbol}`}</ChartLabel>
+      <PanelTitle left={plot.left} top={TOP}>{`Temperature, ${symbol}`}</PanelTitle>
       <ChartLabel
         x={plot.right}
-        y={TOP - 6}
+        y={TOP - TITLE_GAP}
         anchor="end"
         color={maxRainMmPerH > 0 ? 'rain' : 'muted'}
       >
-        {maxRainMmPerH > 0 ? `Rain to ${formatRain(maxRainMmPerH, units)}/h` : 'No rain'}
+        {maxRainMmPerH > 0 ? `Rain up to ${formatRain(maxRainMmPerH, units)}/h` : 'No rain'}
       </ChartLabel>
       {temperatureDomain.map((temperature) => (
         <AxisValue key={temperature} left={plot.left} y={scaleTemperature(temperature)}>

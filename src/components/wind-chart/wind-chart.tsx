@@ -15,7 +15,7 @@ import { WindPanel } from './wind-panel';
 
 /** The first direction in which a finger travels this far decides between chart and page. */
 const DRAG_THRESHOLD: [number, number] = [-6, 6];
-const HANDLE_SIZE = 14;
+const HANDLE_SIZE = { width: 26, height: 12 };
 const [, CURSOR_TOP] = PANEL_RANGES.wind;
 const [CURSOR_BOTTOM] = PANEL_RANGES.elevation;
 
@@ -26,16 +26,13 @@ function CursorLine({ plot: { samples, scaleX } }: { plot: ChartPlot }) {
       className="absolute items-center"
       style={{
         top: CURSOR_TOP,
-        left: -HANDLE_SIZE / 2,
-        height: CURSOR_BOTTOM - CURSOR_TOP + HANDLE_SIZE / 2,
+        left: -HANDLE_SIZE.width / 2,
+        height: CURSOR_BOTTOM - CURSOR_TOP + HANDLE_SIZE.height / 2,
         transform: [{ translateX: scaleX(sample?.distanceM ?? 0) }],
       }}
     >
       <View className="w-[1.5px] flex-1 bg-ink" />
-      <View
-        className="rounded-full border-[2.5px] border-ink bg-card"
-        style={{ width: HANDLE_SIZE, height: HANDLE_SIZE }}
-      />
+      <View className="rounded-full border-[3px] border-ink bg-card" style={HANDLE_SIZE} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useUnits } from '@/hooks/units/use-units';
 import { formatNumber } from '@/utils/units/format-number';
 import { getSpeedMsScale } from '@/utils/units/unit-scales';
 
-import { AxisValue, ChartLabel } from './chart-label';
+import { AxisValue, PanelTitle } from './chart-label';
 import { type ChartPlot, formatAreaPath, formatLinePath, PANEL_RANGES } from './chart-layout';
 import { useTheme } from '../ui/use-theme';
 
@@ -34,7 +34,7 @@ export function WindPanel({ plot }: { plot: ChartPlot }) {
 
   return (
     <>
-      <ChartLabel x={plot.left} y={15}>{`Wind, ${symbol}`}</ChartLabel>
+      <PanelTitle left={plot.left} top={PANEL_RANGES.wind[1]}>{`Wind, ${symbol}`}</PanelTitle>
       {scaleY.ticks(4).map((tick) => (
         <G key={tick}>
           <Line

@@ -12,11 +12,11 @@ import type { RoutePoint } from '../route/route-geometry';
 import type { RideEvaluation } from '../verdict/verdict';
 
 /** Bounds the work, whatever the route's length. */
-const MAX_SAMPLES_PER_HALF = 250;
+const MAX_SAMPLE_COUNT = 250;
 /** Limits an edge's length, so that a change of wind shows on a long straight road. */
 const MAX_SAMPLES_PER_EDGE = 25;
 /** As a fraction of the greatest distance from the start. */
-const SIMPLIFY_TOLERANCE_RATIO = 0.012;
+const SIMPLIFY_TOLERANCE_RATIO = 0.018;
 
 export interface SceneVertex extends PlanePoint {
   /** The mean wind on the edge that ends at this vertex. */
@@ -38,7 +38,7 @@ export interface RideScene {
 type WindPoint = PlanePoint & { tailwindMs: number };
 
 function downsample(conditions: SegmentConditions[]): SegmentConditions[] {
-  const stride = Math.ceil(conditions.length / MAX_SAMPLES_PER_HALF);
+  const stride = Math.ceil(conditions.length / MAX_SAMPLE_COUNT);
   return conditions.filter((_, index) => index % stride === 0 || index === conditions.length - 1);
 }
 
@@ -87,12 +87,10 @@ export function buildRideScene(
   { geometry, turnSegmentIndex }: PreparedRoute,
   { conditions, verdict }: RideEvaluation,
 ): RideScene {
-  const sampledHalves = [
-    downsample(conditions.slice(0, turnSegmentIndex)),
-    downsample(conditions.slice(turnSegmentIndex)),
-  ];
-  const samples = sampledHalves.flat();
-  const halves = sampledHalves.map((half) => projectHalf(half, geometry.points));
+  const samples = downsample(conditions);
+  const halves = [conditions.slice(0, turnSegmentIndex), conditions.slice(turnSegmentIndex)].map(
+    (half) => projectHalf(downsample(half), geometry.points),
+  );
   const extentM = Math.max(...halves.flat().map(({ x, y }) => Math.hypot(x, y)));
   return {
     halves: halves.map((half) => simplifyHalf(half, extentM * SIMPLIFY_TOLERANCE_RATIO)),

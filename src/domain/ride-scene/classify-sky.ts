@@ -2,6 +2,7 @@ import type { Verdict } from '../verdict/verdict';
 
 export type Sky = 'clear' | 'cloud' | 'heat' | 'frost' | 'rain' | 'storm' | 'night';
 
+const MIN_RAIN_MM = 0.2;
 const MIN_HEAT_APPARENT_C = 30;
 /** The forecast has no cloud cover, so a chance of showers stands for it. */
 const MIN_CLOUD_PRECIP_PROB = 25;
@@ -14,7 +15,7 @@ export function isMostlyDark({ figures, movingTimeS }: Verdict): boolean {
 export function classifySky(verdict: Verdict): Sky {
   const flagKinds = new Set(verdict.flags.map(({ kind }) => kind));
   if (flagKinds.has('thunder')) return 'storm';
-  if (verdict.rainExtent) return 'rain';
+  if (verdict.figures.expectedRainMm >= MIN_RAIN_MM) return 'rain';
   if (isMostlyDark(verdict)) return 'night';
   if (flagKinds.has('freeze')) return 'frost';
   if (verdict.figures.maxApparentC >= MIN_HEAT_APPARENT_C) return 'heat';

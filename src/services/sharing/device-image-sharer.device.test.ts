@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import type { View } from 'react-native';
+import { createRef } from 'react';
 import { captureRef } from 'react-native-view-shot';
 
 import { deviceImageSharer } from './device-image-sharer';
@@ -12,7 +12,7 @@ test.each(['/cache/poster.png', 'file:///cache/poster.png'])(
   async (location) => {
     jest.mocked(captureRef).mockResolvedValue(location);
 
-    await deviceImageSharer.shareView({} as View);
+    await deviceImageSharer.shareView(createRef());
 
     expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/poster.png', {
       mimeType: 'image/png',

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+
+import { evaluateScenario } from '@dev/fixtures/ride-scenario';
+
+import { classifySky } from './classify-sky';
+
+const MIDNIGHT = Date.parse('2027-06-16T00:00:00+02:00');
+
+test.each([
+  { sky: 'clear', weather: {} },
+  { sky: 'cloud', weather: { precipProb: 40 } },
+  { sky: 'heat', weather: { apparentC: 34 } },
+  { sky: 'frost', weather: { apparentC: -2 } },
+  { sky: 'rain', weather: { precipMm: 1 } },
+  { sky: 'storm', weather: { precipMm: 1, thunder: true } },
+])('the sky is $sky by day in $weather', ({ sky, weather }) => {
+  expect(classifySky(evaluateScenario({ weather }).verdict)).toBe(sky);
+});
+
+test('a dry ride in the dark has the night sky', () => {
+  expect(classifySky(evaluateScenario({ startAt: MIDNIGHT }).verdict)).toBe('night');
+});
