@@ -1,5 +1,5 @@
+import axios from 'axios';
 import { millisecondsInHour } from 'date-fns/constants';
-import request from 'supertest';
 import { describe, expect, test } from 'vitest';
 
 import { ACCOUNT_ID } from '@dev/fake-platforms/fake-account';
@@ -13,7 +13,9 @@ async function startProvider(provider: string, environment = {}) {
   const fake = provider === 'strava' ? backend.fakes.strava : backend.fakes.rideWithGps;
   const code = fake.authorization.issueCode({ scopes: [], redirectUrl, failureStatus: null });
   const postAction = (action: string, body: object) =>
-    request(backend.serverUrl).post(`/v1/oauth/${provider}/${action}`).send(body);
+    axios.post(`${backend.serverUrl}/v1/oauth/${provider}/${action}`, body, {
+      validateStatus: null,
+    });
   const exchangeCode = () => postAction('exchange', { code, redirectUrl });
   return { ...backend, fake, code, postAction, exchangeCode };
 }
@@ -26,10 +28,10 @@ const WITHOUT_RIDE_WITH_GPS = {
 test('the provider list has only public settings, and null for a provider without credentials', async () => {
   const { serverUrl, fakes } = await startOAuthBackend({ environment: WITHOUT_RIDE_WITH_GPS });
 
-  const { body } = await request(serverUrl).get('/v1/oauth/providers');
+  const { data } = await axios.get(`${serverUrl}/v1/oauth/providers`);
 
   const { STRAVA_OAUTH_URL: oauthBaseUrl, STRAVA_API_URL: apiBaseUrl } = fakes.environment;
-  expect(body).toEqual({
+  expect(data).toEqual({
     strava: { clientId: CLIENT_ID, oauthBaseUrl, apiBaseUrl },
     ridewithgps: null,
   });
@@ -42,7 +44,7 @@ test.each(['ridewithgps', 'constructor'])(
 
     expect(await exchangeCode()).toMatchObject({
       status: 404,
-      body: { error: { code: 'provider_unavailable' } },
+      data: { error: { code: 'provider_unavailable' } },
     });
   },
 );
@@ -50,9 +52,9 @@ test.each(['ridewithgps', 'constructor'])(
 test("a Strava exchange returns six-hour tokens and nothing of the athlete's profile", async () => {
   const { exchangeCode, clock } = await startProvider('strava');
 
-  const { body } = await exchangeCode();
+  const { data } = await exchangeCode();
 
-  expect(body).toEqual({
+  expect(data).toEqual({
     accessToken: expect.any(String),
     refreshToken: expect.any(String),
     expiresAt: clock.now() + 6 * millisecondsInHour,
@@ -63,9 +65,9 @@ test("a Strava exchange returns six-hour tokens and nothing of the athlete's pro
 test('a Ride with GPS exchange returns a token without expiry or refresh token', async () => {
   const { exchangeCode } = await startProvider('ridewithgps');
 
-  const { body } = await exchangeCode();
+  const { data } = await exchangeCode();
 
-  expect(body).toMatchObject({
+  expect(data).toMatchObject({
     accessToken: expect.any(String),
     refreshToken: null,
     expiresAt: null,
@@ -74,13 +76,13 @@ test('a Ride with GPS exchange returns a token without expiry or refresh token',
 
 test('a Strava refresh returns the rotated tokens', async () => {
   const { exchangeCode, postAction, clock, fake } = await startProvider('strava');
-  const { body: tokens } = await exchangeCode();
+  const { data: tokens } = await exchangeCode();
   clock.advanceBy(6 * millisecondsInHour);
 
-  const { body } = await postAction('refresh', tokens);
+  const { data } = await postAction('refresh', tokens);
 
-  expect(body.refreshToken).not.toBe(tokens.refreshToken);
-  expect([...fake.authorization.grants]).toMatchObject([body]);
+  expect(data.refreshToken).not.toBe(tokens.refreshToken);
+  expect([...fake.authorization.grants]).toMatchObject([data]);
 });
 
 test('an invalid body is refused without a request to the provider', async () => {
@@ -95,10 +97,11 @@ test('an invalid body is refused without a request to the provider', async () =>
 describe.each(['strava', 'ridewithgps'])('%s', (provider) => {
   test('a revocation ends the grant', async () => {
     const { exchangeCode, postAction, fake } = await startProvider(provider);
-    const { body: tokens } = await exchangeCode();
+    const { data: tokens } = await exchangeCode();
 
-    await postAction('revoke', tokens).expect(204);
+    const { status } = await postAction('revoke', tokens);
 
+    expect(status).toBe(204);
     expect(fake.authorization.grants.size).toBe(0);
   });
 
@@ -121,7 +124,7 @@ describe.each(['strava', 'ridewithgps'])('%s', (provider) => {
 
     expect(await exchangeCode()).toMatchObject({
       status: 502,
-      body: { error: { code: 'invalid_client' } },
+      data: { error: { code: 'invalid_client' } },
     });
   });
 
@@ -138,7 +141,7 @@ describe.each(['strava', 'ridewithgps'])('%s', (provider) => {
 
   test('no log line holds a code, a token or the client secret', async () => {
     const { exchangeCode, postAction, fake, code, logLines } = await startProvider(provider);
-    const { body: tokens } = await exchangeCode();
+    const { data: tokens } = await exchangeCode();
 
     for (const providerStatus of [200, 500]) {
       fake.interceptRequest = () => providerStatus;
