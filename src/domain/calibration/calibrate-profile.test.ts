@@ -45,6 +45,11 @@ describe('fit', () => {
     });
   });
 
+  test('one short ramp on a flat ride does not set the climbing effort', () => {
+    const ride = simulateRide(CLIMBER_PACE, { getElevationM: (atM) => 0.04 * Math.min(atM, 2000) });
+    expect(calibrate([ride]).calibration?.fittedParameters).toEqual(['flatSpeedKmh']);
+  });
+
   test('a ride that only climbs sets no descent limit', () => {
     const hillClimb = simulateRide({}, { distanceM: 10_000, getElevationM: (atM) => 0.07 * atM });
     expect(calibrate([hillClimb]).pace?.descentLimitKmh).toBe(70);

@@ -2,9 +2,8 @@ import { meanBy } from 'es-toolkit';
 
 import type { IncrementalTask } from '../incremental-task';
 import { fitPace, type PaceFit } from './fit-pace';
-import { mergeGradeBins } from './grade-bins';
+import type { BinnedRide } from './grade-bins';
 import {
-  type BinnedRide,
   computeTimeRatio,
   findExclusion,
   removeOutliers,
@@ -24,9 +23,6 @@ interface CalibrationResult<Ride> {
   rides: (Ride & { exclusion: RideExclusion | null })[];
 }
 
-const fitRides = (profile: RiderProfile, rides: readonly BinnedRide[]) =>
-  fitPace(profile, mergeGradeBins(rides.flatMap(({ bins }) => bins)));
-
 const computeMeanError = (profile: RiderProfile, rides: readonly BinnedRide[]) =>
   meanBy(rides, (ride) => Math.abs(computeTimeRatio(profile, ride) - 1));
 
@@ -38,9 +34,9 @@ export function* calibrateProfile<Ride extends BinnedRide>(
   let usedRides: BinnedRide[] = rides.filter((ride) => findExclusion(ride) === null);
   let calibration: Calibration | null = null;
   if (usedRides.length > 0) {
-    const firstFit = yield* fitRides(profile, usedRides);
+    const firstFit = yield* fitPace(profile, usedRides);
     const inliers = removeOutliers({ ...profile, ...firstFit.pace }, usedRides);
-    const fit = inliers.length < usedRides.length ? yield* fitRides(profile, inliers) : firstFit;
+    const fit = inliers.length < usedRides.length ? yield* fitPace(profile, inliers) : firstFit;
     usedRides = inliers;
     calibration = {
       ...fit,

@@ -15,7 +15,7 @@ const gradeBins = record({
 test('any times give a flat speed that the profile form accepts', () => {
   assert(
     property(array(gradeBins, { minLength: 1, maxLength: 5 }), (bins) => {
-      const { flatSpeedKmh } = runToCompletion(fitPace(DEFAULT_RIDER_PROFILE, bins)).pace;
+      const { flatSpeedKmh } = runToCompletion(fitPace(DEFAULT_RIDER_PROFILE, [{ bins }])).pace;
       expect(flatSpeedKmh).toBeGreaterThanOrEqual(PROFILE_RANGES.flatSpeedKmh.min);
       expect(flatSpeedKmh).toBeLessThanOrEqual(PROFILE_RANGES.flatSpeedKmh.max);
     }),

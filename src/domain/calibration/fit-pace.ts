@@ -1,7 +1,14 @@
 import { pick, round, sumBy } from 'es-toolkit';
 
 import type { IncrementalTask } from '../incremental-task';
-import { type GradeBin, predictMovingTimeS, sumDistanceM, sumMovingTimeS } from './grade-bins';
+import {
+  type BinnedRide,
+  type GradeBin,
+  mergeGradeBins,
+  predictMovingTimeS,
+  sumDistanceM,
+  sumMovingTimeS,
+} from './grade-bins';
 import { PROFILE_RANGES } from '../pacing/profile-ranges';
 import { DEFAULT_RIDER_PROFILE, type RiderProfile } from '../pacing/rider-profile';
 
@@ -20,9 +27,10 @@ type SlopeParameter = (typeof SLOPE_PARAMETERS)[number];
 const MIN_DESCENT_LIMIT_RATIO = 1.3;
 const MAX_ITERATION_COUNT = 6;
 const FLAT_SPEED_TOLERANCE_KMH = 0.01;
-/** With less than this distance at this grade, a fit would take wind or altimeter noise for hills. */
-const MIN_SLOPE_DISTANCE_M = 1000;
+// On a ride with less slope than this, a fit takes bridges and altimeter noise for hills.
 const MIN_SLOPE_GRADE = 0.025;
+const MIN_SLOPE_DISTANCE_M = 1000;
+const MIN_SLOPE_DISTANCE_RATIO = 0.15;
 
 export interface PaceFit {
   pace: Pace;
@@ -31,8 +39,12 @@ export interface PaceFit {
 }
 
 function isFittable({ gradeSign }: SlopeParameter, bins: readonly GradeBin[]): boolean {
-  const slopeBins = bins.filter(({ grade }) => gradeSign * grade >= MIN_SLOPE_GRADE);
-  return sumDistanceM(slopeBins) >= MIN_SLOPE_DISTANCE_M;
+  const slopeBins = bins.filter(({ grade }) => Math.abs(grade) >= MIN_SLOPE_GRADE);
+  const parameterBins = slopeBins.filter(({ grade }) => Math.sign(grade) === gradeSign);
+  return (
+    sumDistanceM(slopeBins) >= MIN_SLOPE_DISTANCE_RATIO * sumDistanceM(bins) &&
+    sumDistanceM(parameterBins) >= MIN_SLOPE_DISTANCE_M
+  );
 }
 
 /** Bisects for the flat speed at which the predicted moving time equals the recorded one. */
@@ -75,9 +87,12 @@ function* fitSlopeParameter(
 /** Coordinate descent. It starts from the default pace, so the same rides give the same result. */
 export function* fitPace(
   profile: RiderProfile,
-  bins: readonly GradeBin[],
+  rides: readonly BinnedRide[],
 ): IncrementalTask<PaceFit> {
-  const parameters = SLOPE_PARAMETERS.filter((parameter) => isFittable(parameter, bins));
+  const parameters = SLOPE_PARAMETERS.filter((parameter) =>
+    rides.some((ride) => isFittable(parameter, ride.bins)),
+  );
+  const bins = mergeGradeBins(rides.flatMap((ride) => ride.bins));
   let fitted = fitFlatSpeed({ ...profile, ...pick(DEFAULT_RIDER_PROFILE, PACE_PARAMETERS) }, bins);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const previous = fitted;

@@ -19,6 +19,10 @@ export interface GradeBin {
   movingTimeS: number;
 }
 
+export interface BinnedRide {
+  bins: readonly GradeBin[];
+}
+
 export const sumDistanceM = (bins: readonly GradeBin[]) => sumBy(bins, (bin) => bin.distanceM);
 
 export const sumMovingTimeS = (bins: readonly GradeBin[]) => sumBy(bins, (bin) => bin.movingTimeS);

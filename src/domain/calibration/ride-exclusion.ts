@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 
-import { type GradeBin, predictMovingTimeS, sumDistanceM, sumMovingTimeS } from './grade-bins';
+import { type BinnedRide, predictMovingTimeS, sumDistanceM, sumMovingTimeS } from './grade-bins';
 import { PROFILE_RANGES } from '../pacing/profile-ranges';
 import { DEFAULT_RIDER_PROFILE, type RiderProfile } from '../pacing/rider-profile';
 import { KMH_PER_MS } from '../units/speed';
@@ -14,10 +14,6 @@ const FASTEST_PROFILE = { ...DEFAULT_RIDER_PROFILE, flatSpeedKmh: PROFILE_RANGES
 const MAX_PACE_DEVIATION_RATIO = 0.2;
 
 export type RideExclusion = 'too-short' | 'too-slow' | 'too-fast' | 'outlier';
-
-export interface BinnedRide {
-  bins: readonly GradeBin[];
-}
 
 /** Why a ride cannot be used, whatever the other rides are. */
 export function findExclusion({ bins }: BinnedRide): RideExclusion | null {
