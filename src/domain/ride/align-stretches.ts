@@ -4,7 +4,7 @@ import type { IncrementalTask } from '../incremental-task';
 import { computeAdvanceM, type IndexedRoute } from './indexed-route';
 import type { StretchPair } from './pair-stretches';
 
-const STRETCHES_PER_STEP = 250;
+const STRETCHES_PER_STEP = 25;
 
 interface ChainNode {
   pair: StretchPair;

@@ -7,6 +7,8 @@ import { pairStretches, type StretchPair } from './pair-stretches';
 import type { Recording } from './recording';
 
 export const MIN_MATCH_RATIO = 0.8;
+/** No other entry into a loop can improve much on an alignment that covers this much of the ride. */
+const COMPLETE_MATCH_RATIO = 0.98;
 /** Each entry costs one alignment, so this limit keeps the total time linear. */
 const MAX_LOOP_ENTRY_COUNT = 10;
 
@@ -40,6 +42,7 @@ export function* matchRecording(
   for (const originM of route.isLoop ? listLoopEntries(route, pairsByStretch) : [0]) {
     const alignment = yield* alignStretches(route, pairsByStretch, originM);
     if (alignment.length > longest.length) longest = alignment;
+    if (longest.length >= COMPLETE_MATCH_RATIO * pairsByStretch.length) break;
   }
   const rideRatio = longest.length / pairsByStretch.length;
   const routeRatio = sumBy(longest, (pair) => pair.routeLengthM) / route.distanceM;

@@ -1,3 +1,5 @@
+import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
+
 import type { IncrementalTask } from '../incremental-task';
 import { computeAdvanceM, type IndexedRoute, locateOnRoute } from './indexed-route';
 import type { Recording } from './recording';
@@ -46,6 +48,21 @@ function isDrift({ points, distanceM }: IndexedRoute, startM: number, lengthM: n
   });
 }
 
+/** The advance to one of the ascending `endsM` that is closest to `targetM`, forward if any is. */
+function findClosestAdvanceM(
+  route: IndexedRoute,
+  startM: number,
+  endsM: readonly number[],
+  targetM: number,
+): number {
+  const targetEndM = route.isLoop ? (startM + targetM) % route.distanceM : startM + targetM;
+  const index = sortedLastIndex(endsM, targetEndM);
+  const shorterM = computeAdvanceM(route, startM, endsM.at(index - 1) ?? startM);
+  const longerM = computeAdvanceM(route, startM, endsM[index % endsM.length] ?? startM);
+  if (shorterM <= 0) return longerM;
+  return Math.abs(shorterM - targetM) <= Math.abs(longerM - targetM) ? shorterM : longerM;
+}
+
 /** For each pass of the route by `start`, the route stretch to `end` with the closest length. */
 function listPairs(route: IndexedRoute, start: Boundary, end: Boundary): StretchPair[] {
   const rideStartM = start.rideDistanceM;
@@ -53,13 +70,8 @@ function listPairs(route: IndexedRoute, start: Boundary, end: Boundary): Stretch
   const movingTimeS = end.movingTimeS - start.movingTimeS;
   const pairs: StretchPair[] = [];
   for (const routeStartM of start.routeDistancesM) {
-    let routeLengthM = Infinity;
-    for (const routeEndM of end.routeDistancesM) {
-      const advanceM = computeAdvanceM(route, routeStartM, routeEndM);
-      const isCloser = Math.abs(advanceM - rideLengthM) < Math.abs(routeLengthM - rideLengthM);
-      if (advanceM > 0 && isCloser) routeLengthM = advanceM;
-    }
-    if (routeLengthM === Infinity) continue;
+    const routeLengthM = findClosestAdvanceM(route, routeStartM, end.routeDistancesM, rideLengthM);
+    if (routeLengthM <= 0) continue;
     if (routeLengthM <= MAX_ROUTE_STRETCH_LENGTH_M || isDrift(route, routeStartM, routeLengthM)) {
       pairs.push({ rideStartM, rideLengthM, movingTimeS, routeStartM, routeLengthM });
     }
