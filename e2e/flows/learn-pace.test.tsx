@@ -74,6 +74,17 @@ test('a ride that is switched off does not count', async () => {
   expect(await screen.findByText('30 km/h')).toBeOnTheScreen();
 });
 
+test('a ride that matches no route can be deleted here', async () => {
+  const phone = await createPhoneWithRide();
+  launchApp(phone, '/learn-pace');
+
+  await pressButton(/^Delete the ride of/);
+  await pressButton('Delete ride');
+
+  await screen.findByText('No rides to learn from');
+  expect(await phone.storage.rides.listRecords()).toEqual([]);
+});
+
 test('a run is left out with its reason', async () => {
   const phone = await createPhoneWithRide();
   await addFlatRide(phone, 'Park run', 11);

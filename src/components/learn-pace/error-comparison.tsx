@@ -50,8 +50,8 @@ export function ErrorComparison({ calibration }: { calibration: Calibration }) {
         />
       </View>
       <Text variant="small" color="muted" className="px-4 py-3">
-        How far the predicted time is from your moving time on these rides, in still air. A new ride
-        will be a little further off.
+        How far the predicted time is from your moving time on these rides, in still air. Expect a
+        larger error on a new ride.
       </Text>
     </Card>
   );

@@ -13,10 +13,10 @@ function describePacing(inputs: StoredRouteInputs, ride: Ride | undefined) {
     const cause = ride ? 'can’t be replayed right now' : 'was deleted or has expired';
     return { title: 'Pacing: back on physics', subtitle: `The ride you chose ${cause}.` };
   }
-  if (!inputs.replayPace) return { title: 'Pacing: physics' };
-  if (inputs.isReversed) {
+  if (inputs.isReversed && ride) {
     return { title: 'Pacing: physics', subtitle: 'The ride you chose went the other way round.' };
   }
+  if (!inputs.replayPace) return { title: 'Pacing: physics' };
   const date = ride ? formatFullDate(ride.startedAt, inputs.geometry.timeZone) : 'a ride';
   return { title: `Pacing: replay of ${date}` };
 }
@@ -28,7 +28,7 @@ export function PacingRow({ route, inputs }: Pick<ReadyRouteInputs, 'route' | 'i
   return (
     <ListRow
       {...describePacing(inputs, ride)}
-      icon={inputs.replayPace && !inputs.isReversed ? 'replay' : 'speed'}
+      icon={inputs.replayPace ? 'replay' : 'speed'}
       onPress={() => router.navigate(`/route/${route.id}/replay`)}
     />
   );

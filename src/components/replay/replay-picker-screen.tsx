@@ -8,10 +8,9 @@ import { useUnits } from '@/hooks/units/use-units';
 import { formatSpeedKmh } from '@/utils/units/format-measurement';
 
 import { MatchingRideList } from './matching-ride-list';
-import { PacingOption } from './pacing-option';
 import { Banner } from '../ui/banner';
 import { Card } from '../ui/card';
-import { playSelectionHaptic } from '../ui/haptics';
+import { RadioRow } from '../ui/radio-row';
 import { Screen } from '../ui/screen';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
@@ -26,11 +25,10 @@ export function ReplayPickerScreen({ routeInputs }: { routeInputs: ReadyRouteInp
   const router = useRouter();
   const units = useUnits();
   const { mutate: updateRoute, isPending, isSuccess } = useUpdateRoute(route.id);
-  const selectedRideId = inputs.replayPace && !inputs.isReversed ? route.pacingRideId : null;
+  const selectedRideId = inputs.replayPace ? route.pacingRideId : null;
 
   function savePacing(changes: RouteChanges) {
     if (isPending || isSuccess) return;
-    playSelectionHaptic();
     updateRoute(changes, { onSuccess: () => router.back(), onError: showSaveError });
   }
 
@@ -43,15 +41,17 @@ export function ReplayPickerScreen({ routeInputs }: { routeInputs: ReadyRouteInp
         <Text>Your pace decides where you are when the weather turns.</Text>
       </View>
       <Card>
-        <PacingOption
+        <RadioRow
           isSelected={selectedRideId === null}
           onSelect={() => savePacing({ pacingRideId: null })}
         >
-          <Text variant="subheading">Physics</Text>
-          <Text variant="small" color="muted">
-            {`Worked out from your ${formatSpeedKmh(inputs.profile.flatSpeedKmh, units, 1)} on the flat, the hills and the forecast wind.`}
-          </Text>
-        </PacingOption>
+          <View className="gap-1 py-1.5">
+            <Text variant="subheading">Physics</Text>
+            <Text variant="small" color="muted">
+              {`Worked out from your ${formatSpeedKmh(inputs.profile.flatSpeedKmh, units, 1)} on the flat, the hills and the forecast wind.`}
+            </Text>
+          </View>
+        </RadioRow>
       </Card>
       <Section
         title="Replay a ride"

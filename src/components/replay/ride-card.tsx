@@ -7,10 +7,10 @@ import { describeRecordedStops } from '@/utils/ride/describe-recorded-stops';
 import { formatDistance, formatSpeedMs } from '@/utils/units/format-measurement';
 
 import { DeleteRideButton } from './delete-ride-button';
-import { PacingOption } from './pacing-option';
 import { StopStrip } from './stop-strip';
 import { PlatformAttribution } from '../connections/platform-attribution';
 import { Card } from '../ui/card';
+import { RadioRow } from '../ui/radio-row';
 import { Text } from '../ui/text';
 
 interface RideCardProps extends MatchingRide {
@@ -29,21 +29,28 @@ export function RideCard({ ride, stops, timeZone, isSelected, onSelect }: RideCa
   ];
   return (
     <Card>
-      <PacingOption isSelected={isSelected} isDisabled={stops === null} onSelect={onSelect}>
-        <View className="pr-8">
-          <Text variant="subheading">{`${formatWeekday(ride.startedAt, timeZone, 'short')} ${date}`}</Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {ride.name}
-          </Text>
+      <RadioRow isSelected={isSelected} isDisabled={stops === null} onSelect={onSelect}>
+        <View className="gap-1 py-1.5">
+          <View className="pr-8">
+            <Text variant="subheading">{`${formatWeekday(ride.startedAt, timeZone, 'short')} ${date}`}</Text>
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {ride.name}
+            </Text>
+          </View>
+          <Text variant="bodyStrong">{figures.join(' · ')}</Text>
+          {stops && stops.length > 0 && <StopStrip stops={stops} distanceM={ride.distanceM} />}
+          {stops && (
+            <Text variant="small" color="muted">
+              {describeRecordedStops(stops, units)}
+            </Text>
+          )}
         </View>
-        <Text variant="bodyStrong">{figures.join(' · ')}</Text>
-        {stops && stops.length > 0 && <StopStrip stops={stops} distanceM={ride.distanceM} />}
-        <Text variant="small" color={stops ? 'muted' : 'danger'}>
-          {stops
-            ? describeRecordedStops(stops, units)
-            : 'This ride can’t be read. Delete it and import its file again.'}
+      </RadioRow>
+      {!stops && (
+        <Text variant="small" color="danger" className="px-4 pb-3">
+          This ride can’t be read. Delete it and import its file again.
         </Text>
-      </PacingOption>
+      )}
       {/* A platform ride has no delete button, because the next sync would bring it back. */}
       {ride.source === 'file' ? (
         <View className="absolute right-1.5 top-1.5">
