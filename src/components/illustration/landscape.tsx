@@ -19,7 +19,7 @@ export function Landscape({ sky }: { sky: Sky }) {
   return (
     <>
       <Rect {...LANDSCAPE_SIZE} fill={colors.sky} stroke="none" />
-      <Circle cx={252} cy={84} r={27} fill={SCENE_COLORS.yellow} />
+      <Circle cx={254} cy={101} r={28} fill={SCENE_COLORS.yellow} />
       <Path d={CLOUD_PATH} transform="translate(236 34)" fill={SCENE_COLORS.paper} />
       <Path d={WIND_PATH} stroke={SCENE_COLORS.paper} strokeWidth={3} />
       <Path d="M-4 112Q30 78 66 98T140 92T216 98T290 98T364 88V184H-4Z" fill={colors.farHill} />

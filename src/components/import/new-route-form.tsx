@@ -12,7 +12,7 @@ import { suggestRouteName } from '@/utils/import/suggest-route-name';
 
 import { RoutePreviewCard } from './route-preview-card';
 import { SaveButton } from './save-button';
-import { DiscardChangesPrompt } from '../profile/discard-changes-prompt';
+import { DiscardChangesPrompt } from '../navigation/discard-changes-prompt';
 import { useRouteNameForm } from '../routes/use-route-name-form';
 import { Banner } from '../ui/banner';
 import { SegmentedControl } from '../ui/segmented-control';

@@ -23,6 +23,7 @@ export function RootStack({ access }: { access: Access }) {
         <Stack.Screen name="connections" options={{ title: 'Connections' }} />
         <Stack.Screen name="privacy" options={{ title: 'Privacy' }} />
         <Stack.Screen name="attribution" options={{ title: 'Data attribution' }} />
+        <Stack.Screen name="+not-found" options={{ headerShown: false }} />
       </Stack.Protected>
       <Stack.Protected guard={access === 'unlocked'}>
         <Stack.Screen name="import" options={{ title: 'Import' }} />
@@ -32,7 +33,6 @@ export function RootStack({ access }: { access: Access }) {
         <Stack.Screen name="route/[id]/share" options={{ title: 'Share' }} />
         <Stack.Screen name="learn-pace" options={{ title: 'Learn from my rides' }} />
       </Stack.Protected>
-      <Stack.Screen name="+not-found" options={{ headerShown: false }} />
     </Stack>
   );
 }

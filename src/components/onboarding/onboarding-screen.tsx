@@ -41,8 +41,8 @@ export function OnboardingScreen() {
           stepNumber={3}
           sky="frost"
           rider={profile}
-          title="Do you feel the cold?"
-          message="The clothing advice adds or drops a layer to suit you. You can change this in Settings."
+          title="Feel the cold?"
+          message="The clothing advice adds or drops a layer to suit you."
           isBusy={isSaving}
           onBack={() => setStep('profile')}
           onContinue={() => saveSettings({ profile, isOnboardingCompleted: true })}

@@ -1,23 +1,20 @@
 import { clsx } from 'clsx';
 import { range } from 'es-toolkit';
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { StepButtons, type StepButtonsProps } from './step-buttons';
 import { IllustratedCard } from '../illustration/illustrated-card';
 import type { RideIllustrationProps } from '../illustration/ride-illustration';
-import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 
 const STEP_COUNT = 3;
 
-interface OnboardingStepProps extends RideIllustrationProps {
+interface OnboardingStepProps extends RideIllustrationProps, StepButtonsProps {
   stepNumber: number;
   title: string;
   message: string;
-  isBusy?: boolean;
-  onBack?: () => void;
-  onContinue: () => void;
   children: ReactNode;
 }
 
@@ -31,15 +28,6 @@ export function OnboardingStep({
   children,
   ...illustration
 }: OnboardingStepProps) {
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !onBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
-
   return (
     <Screen>
       <View className="flex-row items-center justify-between">
@@ -67,10 +55,7 @@ export function OnboardingStep({
         <Text color="muted">{message}</Text>
       </IllustratedCard>
       {children}
-      <View className="flex-row gap-3">
-        {onBack && <Button variant="secondary" label="Back" className="flex-1" onPress={onBack} />}
-        <Button label="Continue" className="flex-[2]" isBusy={isBusy} onPress={onContinue} />
-      </View>
+      <StepButtons isBusy={isBusy} onBack={onBack} onContinue={onContinue} />
     </Screen>
   );
 }

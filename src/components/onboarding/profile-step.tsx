@@ -22,7 +22,7 @@ export function ProfileStep({ profile, onSubmit }: ProfileStepProps) {
       sky="heat"
       rider={{ ...profile, position }}
       title="You and your bike"
-      message="Your pace decides what weather you meet."
+      message="Your pace sets the weather you meet."
       onBack={() => void handleSubmit((values) => onSubmit(values, 'back'))()}
       onContinue={() => void handleSubmit((values) => onSubmit(values, 'forward'))()}
     >

@@ -15,13 +15,13 @@ export function PrivacyScreen() {
   const gridSpacing = formatDistance(GRID_SPACING_M, useUnits());
   return (
     <Screen>
-      <Text variant="title">No account, no ads, no trackers.</Text>
+      <Text variant="title">{'No account. No ads.\nNo trackers.'}</Text>
       <Section title="On your phone">
         <ListGroup>
           <ListRow
             icon="route"
             title="Routes, rides and profile"
-            subtitle="We never receive them. An iPhone backup can include files that you imported."
+            subtitle="They are stored here and not with us. An iPhone backup includes the tracks that you imported."
           />
           <ListRow
             icon="clock"

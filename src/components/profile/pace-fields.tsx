@@ -23,7 +23,7 @@ export function PaceFields(props: ProfileFieldProps) {
       <View className="gap-1.5">
         <NumberField name="flatSpeed" label="Speed on the flat" {...props} />
         <Text variant="small" color="muted">
-          Alone, with no wind. {formatSpeedKmh(RELAXED_SPEED_KMH, props.units)} is relaxed,{' '}
+          In still air, {formatSpeedKmh(RELAXED_SPEED_KMH, props.units)} is relaxed,{' '}
           {formatSpeedKmh(FAST_SPEED_KMH, props.units)} is fast.
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 
@@ -6,12 +6,12 @@ import { useIsOnline } from '@/hooks/network/use-is-online';
 import { useSettings } from '@/hooks/settings/use-settings';
 
 import { ColdSensitivityPicker } from './cold-sensitivity-picker';
-import { DiscardChangesPrompt } from './discard-changes-prompt';
 import { NumberField } from './number-field';
 import { PaceFields } from './pace-fields';
 import { PositionField } from './position-field';
 import { useProfileForm } from './use-profile-form';
 import { IllustratedCard } from '../illustration/illustrated-card';
+import { DiscardChangesPrompt } from '../navigation/discard-changes-prompt';
 import { useSaveSettings } from '../settings/use-save-settings';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -39,9 +39,19 @@ export function ProfileScreen() {
   }, [isSaved]);
 
   const saveProfile = handleSubmit((profile) => saveSettings({ profile }));
+  const renderSaveButton = () => (
+    <Button
+      variant="plain"
+      label="Save"
+      isBusy={isSaving || isSaved}
+      isDisabled={isDisabled}
+      onPress={() => void saveProfile()}
+    />
+  );
 
   return (
     <Screen>
+      <Stack.Screen options={{ headerRight: renderSaveButton }} />
       {isDisabled && (
         <Banner
           tone="warning"
@@ -66,12 +76,6 @@ export function ProfileScreen() {
       <Section title="Fuel" footnote="Sets how much food the fuel plan tells you to carry.">
         <NumberField name="carbsTarget" label="Carbs target" {...fieldProps} />
       </Section>
-      <Button
-        label="Save profile"
-        isBusy={isSaving || isSaved}
-        isDisabled={isDisabled}
-        onPress={() => void saveProfile()}
-      />
       <DiscardChangesPrompt hasUnsavedChanges={isDirty && !isSaved} />
     </Screen>
   );

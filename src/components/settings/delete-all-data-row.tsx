@@ -8,7 +8,7 @@ import { showToast } from '../ui/toast';
 
 export function DeleteAllDataRow() {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate: deleteAllData, isPending } = useDeleteAllData();
+  const { mutate: deleteAllData, isPending } = useDeleteAllData({ onError: showDeleteError });
 
   function showDeleteError() {
     setIsConfirming(false);
@@ -29,7 +29,7 @@ export function DeleteAllDataRow() {
           message="This deletes your routes, rides, forecasts, profile and settings from this phone, and disconnects Strava and Ride with GPS. It cannot be undone, and it does not cancel your subscription."
           confirmLabel="Delete everything"
           isBusy={isPending}
-          onConfirm={() => deleteAllData(undefined, { onError: showDeleteError })}
+          onConfirm={deleteAllData}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -10,16 +10,18 @@ import { useServices } from '../use-services';
 const RETAINED_QUERY_KEYS = [SETTINGS_QUERY_KEY, ENTITLEMENT_QUERY_KEY];
 
 /** Returns the app to a fresh install. The subscription belongs to the store account and stays. */
-export function useDeleteAllData() {
-  const { connections, routeFileSource, storage } = useServices();
+export function useDeleteAllData({ onError }: { onError: () => void }) {
+  const { clearMapCache, connections, routeFileSource, storage } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => {
       // First, so that no running sync writes after the deletion.
       await disconnectPlatforms(connections);
       routeFileSource.clearIncomingFile();
-      await storage.deleteAll();
+      // Both start, so a failure to clear the map tiles never keeps the rider's records.
+      await Promise.all([clearMapCache(), storage.deleteAll()]);
     },
+    onError,
     onSuccess: () => {
       queryClient.removeQueries({
         predicate: ({ queryKey }) =>

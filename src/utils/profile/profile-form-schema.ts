@@ -44,7 +44,7 @@ function createFieldSchema(name: NumberFieldName, profile: RiderProfile, units: 
     if (value !== null && value >= min && value <= max) return scale.toMetric(value);
     const rangeMessage = `Enter ${min} to ${max} ${scale.symbol}.`;
     context.addIssue(error !== null && /\d/.test(text) ? error : rangeMessage);
-    return z.NEVER;
+    return Number.NaN;
   });
 }
 

@@ -13,7 +13,7 @@ function formatTimeWindow(timeWindow: TimeWindow | null, uses24HourClock: boolea
 export function describeRidingHours({ weekdays, weekends }: RidingHours, uses24HourClock: boolean) {
   if (!weekdays && !weekends) return 'Any time';
   return (
-    `Weekdays ${formatTimeWindow(weekdays, uses24HourClock)}, ` +
-    `weekends ${formatTimeWindow(weekends, uses24HourClock)}`
+    `Weekdays ${formatTimeWindow(weekdays, uses24HourClock)}\n` +
+    `Weekends ${formatTimeWindow(weekends, uses24HourClock)}`
   );
 }

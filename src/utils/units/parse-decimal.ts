@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 export type ParsedDecimal = { value: number; error: null } | { value: null; error: string };
 
 const DECIMAL_PATTERN = /^-?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
@@ -14,7 +16,10 @@ export function parseDecimal(text: string): ParsedDecimal {
   const value = Number(normalizedText.replace(',', '.'));
   if (AMBIGUOUS_PATTERN.test(normalizedText)) {
     const groupedReading = normalizedText.replace(/[.,]/, '');
-    return { value: null, error: `Is that ${groupedReading} or ${value}? Enter one of those.` };
+    return {
+      value: null,
+      error: `Is that ${groupedReading} or ${round(value, 2)}? Enter one of those.`,
+    };
   }
   return { value, error: null };
 }
