@@ -43,7 +43,7 @@ describe('the database', () => {
     const rows = await runQuery(databaseUrl, 'SELECT * FROM cached_cells ORDER BY dataset');
     const commonColumns = { fetched_at: new Date(TEST_START_AT), data: expect.any(Object) };
     expect(rows).toEqual([
-      { dataset: 'ensemble', cell_key: '52,5.25', ...commonColumns },
+      { dataset: 'ensemble', cell_key: '52,5', ...commonColumns },
       { dataset: 'forecast', cell_key: '52.1,5.2', ...commonColumns },
     ]);
     expect(JSON.stringify(rows)).not.toContain('52.103');

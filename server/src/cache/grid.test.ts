@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { getEnsembleCell, getForecastCell } from './grid.ts';
@@ -11,6 +12,16 @@ test.each([
   expect(getForecastCell({ lat, lon }).key).toBe(expectedKey);
 });
 
-test('the ensemble cell is the nearest multiple of 0.25°', () => {
-  expect(getEnsembleCell({ lat: 52.12, lon: 5.14 })).toMatchObject({ lat: 52, lon: 5.25 });
+// 1 / cos(lat) is 1 at the equator, 1.6 at 52° and 2.7 at 68°.
+test.each([
+  { lat: 0.1, widthDeg: 0.25, expectedKey: '0,1.25' },
+  { lat: 52.13, widthDeg: 0.5, expectedKey: '52.25,1' },
+  { lat: -68.1, widthDeg: 0.75, expectedKey: '-68,1.5' },
+])('an ensemble cell at latitude $lat is $widthDeg degrees wide', ({ lat, expectedKey }) => {
+  expect(getEnsembleCell({ lat, lon: 1.2 }).key).toBe(expectedKey);
+});
+
+test('an ensemble cell at the date line has a valid longitude at every latitude', () => {
+  const longitudes = range(-90, 91).map((lat) => getEnsembleCell({ lat, lon: 180 }).lon);
+  expect(Math.max(...longitudes)).toBe(180);
 });
