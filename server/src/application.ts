@@ -5,6 +5,7 @@ import { createCellStore } from './cache/cell-store.ts';
 import { type Clock, MILLISECONDS_PER_MINUTE } from './clock.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './database/database.ts';
+import { createClientQuotas } from './forecast/client-quota.ts';
 import { createForecastRouter } from './forecast/forecast-router.ts';
 import { createForecastService } from './forecast/forecast-service.ts';
 import { createExpressApp } from './http/express-app.ts';
@@ -33,6 +34,7 @@ export async function createApplication(options: ApplicationOptions): Promise<Ap
   const budget = createUpstreamBudget(database, clock, config.DAILY_UPSTREAM_BUDGET);
   const client = createOpenMeteoClient({ config, budget, clock });
   const forecastService = createForecastService({ client, store, clock, logger });
+  const getClientQuota = createClientQuotas(clock, config.DAILY_CLIENT_QUOTA);
 
   async function purgeExpiredRows() {
     try {
@@ -51,7 +53,7 @@ export async function createApplication(options: ApplicationOptions): Promise<Ap
       logger,
       checkReadiness: () => database.run((manager) => manager.query('SELECT 1')),
       routersByPath: {
-        '/v1/forecast': createForecastRouter(forecastService),
+        '/v1/forecast': createForecastRouter(forecastService, getClientQuota),
         '/v1/oauth': createOAuthRouter(config.oauth),
       },
     }),

@@ -19,6 +19,8 @@ const variablesSchema = z
     RATE_LIMIT_PER_MINUTE: countSchema.positive().default(300),
     // 31 such days stay inside the 5 million monthly calls of the Professional plan.
     DAILY_UPSTREAM_BUDGET: countSchema.default(160_000),
+    // A tenth of the budget. 50 cold routes of 100 km that share no cell cost about 4,000.
+    DAILY_CLIENT_QUOTA: countSchema.positive().default(16_000),
     OPEN_METEO_API_KEY: z.string().optional(),
     OPEN_METEO_FORECAST_URL: httpUrlSchema.default(CUSTOMER_FORECAST_URL),
     OPEN_METEO_ENSEMBLE_URL: httpUrlSchema.default(CUSTOMER_ENSEMBLE_URL),

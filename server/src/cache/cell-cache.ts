@@ -6,6 +6,8 @@ import type { CacheEntry, CellStore } from './cell-store.ts';
 import type { Cell } from './grid.ts';
 import { type Clock, MILLISECONDS_PER_HOUR, MILLISECONDS_PER_MINUTE } from '../clock.ts';
 import type { Dataset } from '../database/entities.ts';
+import type { ClientQuota } from '../forecast/client-quota.ts';
+import type { Endpoint } from '../open-meteo/endpoint.ts';
 import type { WeatherModel } from '../open-meteo/models.ts';
 
 /** Where one dataset comes from. Cells share an upstream call when they have the same model. */
@@ -13,8 +15,7 @@ interface CellSource<Data> {
   dataset: Dataset;
   maxBatchSize: number;
   selectModel: (cell: Cell) => WeatherModel;
-  /** Resolves with one value for each cell, in order. */
-  fetchBatch: (cells: readonly Cell[], model: WeatherModel) => Promise<Data[]>;
+  endpoint: Endpoint<Data>;
 }
 
 export interface CacheDependencies {
@@ -32,13 +33,13 @@ interface LoadedCell<Data> {
 
 /**
  * A read-through cache. Cells loaded in the same tick share one query, and their misses one
- * upstream call for each model.
+ * upstream call for each model. A miss is charged to `quota`.
  */
 export function createCellCache<Data extends object>(
   source: CellSource<Data>,
   { store, clock, logger }: CacheDependencies,
-): (cell: Cell) => Promise<LoadedCell<Data>> {
-  const { dataset, maxBatchSize } = source;
+): (cell: Cell, quota: ClientQuota) => Promise<LoadedCell<Data>> {
+  const { dataset, maxBatchSize, endpoint } = source;
 
   async function readEntries(cellKeys: readonly string[]) {
     const entriesByKey = keyBy(await store.read(dataset, cellKeys), (entry) => entry.cellKey);
@@ -52,7 +53,7 @@ export function createCellCache<Data extends object>(
     // Whole minutes, because a millisecond timestamp would identify the cells of one request.
     const now = clock.now();
     const fetchedAt = new Date(now - (now % MILLISECONDS_PER_MINUTE));
-    const values = await source.fetchBatch(cells, model).catch((error: unknown) => {
+    const values = await endpoint.fetchBatch(cells, model).catch((error: unknown) => {
       logger.warn({ error, dataset }, 'An upstream call failed.');
       throw error;
     });
@@ -76,7 +77,17 @@ export function createCellCache<Data extends object>(
       }),
   );
 
-  return async (cell) => {
+  async function fetchEntry(cell: Cell, model: WeatherModel, quota: ClientQuota) {
+    const { refund } = quota.charge(endpoint.getLocationWeight(model));
+    try {
+      return await getUpstreamLoader(model).load(cell);
+    } catch (error) {
+      refund();
+      throw error;
+    }
+  }
+
+  return async (cell, quota) => {
     const model = source.selectModel(cell);
     const toLoadedCell = ({ data, fetchedAt }: CacheEntry<Data>) => ({
       data,
@@ -87,7 +98,7 @@ export function createCellCache<Data extends object>(
     const storedCell = storedEntry && toLoadedCell(storedEntry);
     if (storedCell && clock.now() < storedCell.staleAt) return storedCell;
     try {
-      return toLoadedCell(await getUpstreamLoader(model).load(cell));
+      return toLoadedCell(await fetchEntry(cell, model, quota));
     } catch (error) {
       if (storedCell) return storedCell;
       throw error;

@@ -1,6 +1,8 @@
 import { forecastRequestSchema } from '@ridevane/api-schema/forecast';
 import { type Response, Router } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 
+import type { GetClientQuota } from './client-quota.ts';
 import type { ForecastService } from './forecast-service.ts';
 import { parseRequestBody } from '../http/request-body.ts';
 
@@ -14,10 +16,14 @@ function sendForecasts(response: Response, forecasts: Buffer[]) {
   response.end(']}');
 }
 
-export function createForecastRouter(service: ForecastService): Router {
+export function createForecastRouter(service: ForecastService, getQuota: GetClientQuota): Router {
   // POST keeps the locations out of URLs, which proxies log.
   return Router().post('/', async (request, response) => {
     const { locations } = parseRequestBody(forecastRequestSchema, request.body);
-    sendForecasts(response, await Promise.all(locations.map(service.getForecastJson)));
+    const quota = getQuota(ipKeyGenerator(request.ip ?? ''));
+    // Refused before any load starts, because other clients would share that load and its refusal.
+    quota.assertAvailable();
+    const forecasts = locations.map((location) => service.getForecastJson(location, quota));
+    sendForecasts(response, await Promise.all(forecasts));
   });
 }

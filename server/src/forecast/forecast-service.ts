@@ -2,6 +2,7 @@ import type { Location, LocationForecast } from '@ridevane/api-schema/forecast';
 import { LRUCache } from 'lru-cache';
 
 import { buildSamples } from './build-samples.ts';
+import type { ClientQuota } from './client-quota.ts';
 import { type CacheDependencies, createCellCache } from '../cache/cell-cache.ts';
 import { getEnsembleCell, getForecastCell } from '../cache/grid.ts';
 import { shareConcurrentLoads } from '../cache/share-concurrent-loads.ts';
@@ -20,7 +21,7 @@ interface SerializedForecast {
 
 export interface ForecastService {
   /** The JSON of a LocationForecast. Call it for all locations in one tick, so that they batch. */
-  getForecastJson: (location: Location) => Promise<Buffer>;
+  getForecastJson: (location: Location, quota: ClientQuota) => Promise<Buffer>;
 }
 
 export function createForecastService(
@@ -32,7 +33,7 @@ export function createForecastService(
       dataset: 'forecast',
       maxBatchSize: FORECAST_BATCH_SIZE,
       selectModel,
-      fetchBatch: client.fetchForecasts,
+      endpoint: client.forecast,
     },
     dependencies,
   );
@@ -42,7 +43,7 @@ export function createForecastService(
         dataset: 'ensemble',
         maxBatchSize: ENSEMBLE_BATCH_SIZE,
         selectModel: () => ENSEMBLE_MODEL,
-        fetchBatch: client.fetchEnsembles,
+        endpoint: client.ensemble,
       },
       dependencies,
     ),
@@ -53,11 +54,11 @@ export function createForecastService(
     sizeCalculation: ({ json }) => json.length,
   });
 
-  const loadForecastJson = shareConcurrentLoads(async (cell) => {
+  const loadForecastJson = shareConcurrentLoads(async (cell, quota) => {
     const [series, spread] = await Promise.all([
-      loadSeries(cell),
+      loadSeries(cell, quota),
       // The forecast is useful without its spread.
-      loadSpread(getEnsembleCell(cell)).catch(() => undefined),
+      loadSpread(getEnsembleCell(cell), quota).catch(() => undefined),
     ]);
     const forecast: LocationForecast = {
       fetchedAt: series.fetchedAt,
@@ -71,10 +72,10 @@ export function createForecastService(
   });
 
   return {
-    getForecastJson: async (location) => {
+    getForecastJson: async (location, quota) => {
       const cell = getForecastCell(location);
       const cached = memoryCache.get(cell.key);
-      return cached && clock.now() < cached.staleAt ? cached.json : loadForecastJson(cell);
+      return cached && clock.now() < cached.staleAt ? cached.json : loadForecastJson(cell, quota);
     },
   };
 }

@@ -1,6 +1,8 @@
+import type { Location } from '@ridevane/api-schema/forecast';
 import axios from 'axios';
 import pLimit from 'p-limit';
 
+import type { WeatherModel } from './models.ts';
 import { createProviderError, isUnbilledFailure } from './provider-error.ts';
 import { buildParameters, computeWeightedCalls, type Query } from './query.ts';
 import { replySchema } from './reply-schema.ts';
@@ -10,8 +12,9 @@ import type { Config } from '../config.ts';
 
 const MAX_REPLY_BYTES = 10_000_000;
 
-interface EndpointOptions {
+interface EndpointOptions<Data> {
   url: string;
+  buildQuery: (model: WeatherModel) => Query<Data>;
   /** For how long calls fail without being sent, after one that was billed but gave no data. */
   cooldownMilliseconds?: number;
 }
@@ -22,11 +25,18 @@ export interface EndpointDependencies {
   clock: Clock;
 }
 
-/** Returns a function that queries one Open-Meteo URL within the budget, concurrency and timeout. */
-export function createEndpoint(
-  { url, cooldownMilliseconds = 0 }: EndpointOptions,
+export interface Endpoint<Data> {
+  /** The weighted calls that one location costs. */
+  getLocationWeight: (model: WeatherModel) => number;
+  /** Resolves with one value for each location, in order. */
+  fetchBatch: (locations: readonly Location[], model: WeatherModel) => Promise<Data[]>;
+}
+
+/** Queries one Open-Meteo URL within the budget, concurrency and timeout. */
+export function createEndpoint<Data>(
+  { url, buildQuery, cooldownMilliseconds = 0 }: EndpointOptions<Data>,
   { config, budget, clock }: EndpointDependencies,
-) {
+): Endpoint<Data> {
   const limitConcurrency = pLimit(config.OPEN_METEO_CONCURRENCY_PER_ENDPOINT);
   const http = axios.create({
     // A header, because proxies and the provider log URLs.
@@ -37,19 +47,20 @@ export function createEndpoint(
 
   let cooldown: { endAt: number; error: Error } | null = null;
 
-  return async <Data>(query: Query<Data>): Promise<Data[]> => {
+  async function fetchBatch(locations: readonly Location[], model: WeatherModel) {
     if (cooldown && clock.now() < cooldown.endAt) throw cooldown.error;
-    const reservation = await budget.reserve(computeWeightedCalls(query));
+    const query = buildQuery(model);
+    const reservation = await budget.reserve(computeWeightedCalls(query, locations.length));
     // Started before queueing, so that time in the queue counts.
     const signal = AbortSignal.timeout(config.OPEN_METEO_TIMEOUT_MILLISECONDS);
     const call = { isSent: false };
     try {
       const { data } = await limitConcurrency(() => {
         call.isSent = !signal.aborted;
-        return http.get<unknown>(url, { params: buildParameters(query), signal });
+        return http.get<unknown>(url, { params: buildParameters(query, locations), signal });
       });
       const replies = replySchema.parse(data);
-      if (replies.length !== query.locations.length) {
+      if (replies.length !== locations.length) {
         throw new Error('The reply and the query differ in location count.');
       }
       return replies.map((reply) => query.parseReply(reply));
@@ -60,5 +71,7 @@ export function createEndpoint(
       else cooldown = { endAt: clock.now() + cooldownMilliseconds, error: providerError };
       throw providerError;
     }
-  };
+  }
+
+  return { fetchBatch, getLocationWeight: (model) => computeWeightedCalls(buildQuery(model), 1) };
 }

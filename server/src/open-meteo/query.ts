@@ -6,7 +6,6 @@ import type { LocationReply } from './reply-schema.ts';
 const COLUMNS_PER_WEIGHTED_CALL = 10;
 
 export interface Query<Data> {
-  locations: readonly Location[];
   variables: readonly string[];
   models: string[];
   /** Summed over `models`. A deterministic model has one. */
@@ -16,19 +15,18 @@ export interface Query<Data> {
   parseReply: (reply: LocationReply) => Data;
 }
 
-export function computeWeightedCalls({
-  locations,
-  variables,
-  memberCount,
-}: Query<unknown>): number {
+export function computeWeightedCalls(
+  { variables, memberCount }: Query<unknown>,
+  locationCount: number,
+): number {
   const columnCount = Math.max(COLUMNS_PER_WEIGHTED_CALL, variables.length * memberCount);
-  return (locations.length * columnCount) / COLUMNS_PER_WEIGHTED_CALL;
+  return (locationCount * columnCount) / COLUMNS_PER_WEIGHTED_CALL;
 }
 
-export function buildParameters(query: Query<unknown>) {
+export function buildParameters(query: Query<unknown>, locations: readonly Location[]) {
   return {
-    latitude: query.locations.map(({ lat }) => lat).join(','),
-    longitude: query.locations.map(({ lon }) => lon).join(','),
+    latitude: locations.map(({ lat }) => lat).join(','),
+    longitude: locations.map(({ lon }) => lon).join(','),
     hourly: query.variables.join(','),
     models: query.models.join(','),
     wind_speed_unit: 'ms',
