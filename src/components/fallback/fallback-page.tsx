@@ -5,7 +5,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Sky } from '@/domain/ride-scene/classify-sky';
 
 import { IllustratedCard } from '../illustration/illustrated-card';
-import { Text } from '../ui/text';
 
 interface FallbackPageProps {
   sky: Sky;
@@ -20,12 +19,7 @@ export function FallbackPage({ sky, title, message, children }: FallbackPageProp
   return (
     <SafeAreaView style={{ flex: 1 }}>
       <ScrollView contentContainerClassName="grow justify-center gap-5 p-4">
-        <IllustratedCard sky={sky}>
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          <Text color="muted">{message}</Text>
-        </IllustratedCard>
+        <IllustratedCard title={title} message={message} sky={sky} />
         {children}
       </ScrollView>
     </SafeAreaView>

@@ -48,12 +48,7 @@ export function OnboardingStep({
           ))}
         </View>
       </View>
-      <IllustratedCard {...illustration}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text color="muted">{message}</Text>
-      </IllustratedCard>
+      <IllustratedCard title={title} message={message} {...illustration} />
       {children}
       <StepButtons isBusy={isBusy} onBack={onBack} onContinue={onContinue} />
     </Screen>

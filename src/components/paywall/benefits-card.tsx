@@ -16,10 +16,7 @@ const BENEFITS = [
 export function BenefitsCard() {
   const { profile } = useSettings();
   return (
-    <IllustratedCard sky="clear" rider={profile}>
-      <Text variant="title" role="heading">
-        Find your tailwind
-      </Text>
+    <IllustratedCard sky="clear" rider={profile} title="Find your tailwind">
       <View className="gap-1.5">
         {BENEFITS.map(({ icon, text }) => (
           <View key={icon} className="flex-row items-center gap-2.5">
