@@ -1,9 +1,13 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { createFakeClock } from '@dev/fakes/fake-clock';
 import { fetchForecasts, postLocations } from '@dev/server/forecast-requests';
 import { generateLocations, startTestBackend, UTRECHT } from '@dev/server/start-test-backend';
 
+import { createEndpoint } from './endpoint.ts';
+import { GLOBAL_MODEL } from './models.ts';
 import { MILLISECONDS_PER_MINUTE } from '../clock.ts';
+import { startHttpServer } from '../http/http-server.ts';
 
 test.each([
   ['overloaded', 'answered with status 503'],
@@ -36,8 +40,36 @@ test('times out queued and running calls when the provider is unresponsive', asy
   const responses = await Promise.all(
     generateLocations(3).map((location) => postLocations(url, [location])),
   );
-  for (const response of responses)
+  for (const response of responses) {
     expect(await response.text()).toContain('did not answer in time');
+  }
+});
+
+test('drops and refunds a call that has spent over half of its timeout in the queue', async () => {
+  const clock = createFakeClock(0);
+  const provider = await startHttpServer(
+    (_request, response) => {
+      clock.advanceBy(2500);
+      response.end('{"hourly": {"time": [0, 3600]}}');
+    },
+    { port: 0, host: '127.0.0.1' },
+  );
+  onTestFinished(provider.close);
+  const refund = vi.fn();
+  const query = { variables: [], models: [], parseReply: () => null };
+  const config = { OPEN_METEO_CONCURRENCY_PER_ENDPOINT: 1, OPEN_METEO_TIMEOUT_MILLISECONDS: 8000 };
+  const { fetchBatch } = createEndpoint(
+    { url: `http://127.0.0.1:${provider.port}`, buildQuery: () => query },
+    { config, clock, budget: { reserve: async () => ({ refund }) } },
+  );
+
+  // The calls wait for 0, 2.5 and 5 s.
+  const results = await Promise.allSettled(
+    generateLocations(3).map((location) => fetchBatch([location], GLOBAL_MODEL)),
+  );
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  expect(refund).toHaveBeenCalledOnce();
 });
 
 test('runs at most two upstream calls at once', async () => {

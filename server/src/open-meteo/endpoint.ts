@@ -3,7 +3,7 @@ import axios from 'axios';
 import pLimit from 'p-limit';
 
 import type { WeatherModel } from './models.ts';
-import { createProviderError, isUnbilledFailure } from './provider-error.ts';
+import { createProviderError, isUnbilledFailure, QueueTimeoutError } from './provider-error.ts';
 import { buildParameters, computeWeightedCalls, type Query } from './query.ts';
 import { replySchema } from './reply-schema.ts';
 import type { UpstreamBudget } from './upstream-budget.ts';
@@ -47,18 +47,25 @@ export function createEndpoint<Data>(
 
   let cooldown: { endAt: number; error: Error } | null = null;
 
+  /**
+   * Time in the queue counts towards the timeout. Without the earlier deadline, an overloaded queue
+   * would send every call just before its timeout, so that each is billed and none is answered.
+   */
+  function enqueueCall(params: object) {
+    const signal = AbortSignal.timeout(config.OPEN_METEO_TIMEOUT_MILLISECONDS);
+    const queueDeadline = clock.now() + config.OPEN_METEO_TIMEOUT_MILLISECONDS / 2;
+    return limitConcurrency(() => {
+      if (clock.now() > queueDeadline) throw new QueueTimeoutError();
+      return http.get<unknown>(url, { params, signal });
+    });
+  }
+
   async function fetchBatch(locations: readonly Location[], model: WeatherModel) {
     if (cooldown && clock.now() < cooldown.endAt) throw cooldown.error;
     const query = buildQuery(model);
     const reservation = await budget.reserve(computeWeightedCalls(query, locations.length));
-    // Started before queueing, so that time in the queue counts.
-    const signal = AbortSignal.timeout(config.OPEN_METEO_TIMEOUT_MILLISECONDS);
-    const call = { isSent: false };
     try {
-      const { data } = await limitConcurrency(() => {
-        call.isSent = !signal.aborted;
-        return http.get<unknown>(url, { params: buildParameters(query, locations), signal });
-      });
+      const { data } = await enqueueCall(buildParameters(query, locations));
       const replies = replySchema.parse(data);
       if (replies.length !== locations.length) {
         throw new Error('The reply and the query differ in location count.');
@@ -67,7 +74,7 @@ export function createEndpoint<Data>(
     } catch (error) {
       const providerError = createProviderError(error);
       // Without the refund, retries during an outage would exhaust the budget.
-      if (!call.isSent || isUnbilledFailure(error)) await reservation.refund();
+      if (isUnbilledFailure(error)) await reservation.refund();
       else cooldown = { endAt: clock.now() + cooldownMilliseconds, error: providerError };
       throw providerError;
     }
