@@ -92,6 +92,14 @@ test('rejects a reply whose global model cannot rule out thunder', () => {
   );
 });
 
+test('an hour whose thunder is unknown has no precipitation, so that it gets no score', () => {
+  const series = mergeBothModels(
+    { ...CLEAR_SKY, precipitation: [0, 0, 0] },
+    { weather_code: [0, null, 0] },
+  );
+  expect(series.precipMm).toEqual([null, 0]);
+});
+
 test('leaves a value that no model has as null', () => {
   expect(mergeBothModels({}, {})).toMatchObject({
     windMs: [null, null],

@@ -74,7 +74,10 @@ export function mergeModels(reply: LocationReply, models: string[]): ForecastSer
     tempC: mergeInstants('temperature_2m'),
     apparentC: mergeInstants('apparent_temperature'),
     gustMs: mergeIntervals('wind_gusts_10m'),
-    precipMm: mergeIntervals('precipitation'),
+    // `thunder` has no unknown state, so such an hour loses a value that a score requires.
+    precipMm: mergeIntervals('precipitation').map((precipMm, index) =>
+      getValue('weather_code', GLOBAL_MODEL.name, index + 1) === null ? null : precipMm,
+    ),
     precipProb: mergeIntervals('precipitation_probability'),
     thunder: times.map((_, index) =>
       getValues('weather_code', index + 1).some((code) => THUNDERSTORM_CODES.has(code)),
