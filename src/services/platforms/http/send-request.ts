@@ -11,6 +11,8 @@ const RETRY_DELAY_MILLISECONDS = 1000;
 const httpClient = axios.create({ timeout: TIMEOUT_MILLISECONDS, withCredentials: false });
 axiosRetry(httpClient, {
   retries: 1,
+  // With only the remaining time, a retried refresh could time out after its token has rotated.
+  shouldResetTimeout: true,
   retryCondition: ({ status = 0 }) => status === 429 || status >= 500,
   retryDelay: () => RETRY_DELAY_MILLISECONDS,
 });
