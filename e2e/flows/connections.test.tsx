@@ -33,6 +33,24 @@ test('denying access says so and stays disconnected', async () => {
   expect(screen.getByLabelText('Strava, Disconnected')).toBeOnTheScreen();
 });
 
+test('connecting syncs once, although closing the browser also returns to the foreground', async () => {
+  const authBrowser = createFakeAuthBrowser();
+  const { openAuthSession } = authBrowser;
+  const consent = Promise.withResolvers<null>();
+  authBrowser.openAuthSession = (url) => consent.promise.then(() => openAuthSession(url));
+  const phone = await createTestPhone({ adapters: { authBrowser } });
+  const createClient = jest.spyOn(phone.gateways.activity, 'createClient');
+  launchApp(phone, '/connections');
+  await pressButton('Connect with Strava');
+
+  await returnToForeground();
+  consent.resolve(null);
+  await screen.findByLabelText('Last sync: just now');
+  await advanceTimers(1000);
+
+  expect(createClient).toHaveBeenCalledTimes(1);
+});
+
 test('a withheld permission is named, with Reconnect', async () => {
   const authBrowser = createFakeAuthBrowser({ scope: 'read,read_all' });
   launchApp(await createTestPhone({ adapters: { authBrowser } }), '/connections');

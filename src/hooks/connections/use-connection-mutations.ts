@@ -7,11 +7,12 @@ import { useServices } from '../use-services';
 
 /** Starts the first sync too, whose outcome shows in the connection. */
 export function useConnect(source: PlatformSource) {
-  const { connect, sync } = useServices().connections[source];
+  const { connect, maintainConnection } = useServices().connections[source];
   return useMutation({
     mutationFn: connect,
     onSuccess: (result) => {
-      if (result === 'connected') void attemptAsync(sync);
+      // Not `sync`: closing the browser returns to the foreground, which may have started one.
+      if (result === 'connected') void attemptAsync(() => maintainConnection({ canSync: true }));
     },
   });
 }
