@@ -21,7 +21,7 @@ describe('start', () => {
     await openRoute(await createTestPhone(), NORTH_AND_BACK, '?start=soon');
 
     expect(
-      await screen.findByRole('button', { name: /^Start Today 10:00, 1 h 29 min/ }),
+      await screen.findByRole('button', { name: /^Start Today 10:00, 1 h 28 min/ }),
     ).toBeOnTheScreen();
   });
 
@@ -121,7 +121,7 @@ describe('direction', () => {
     await openRoute(await createTestPhone(), LOOP);
     await screen.findByLabelText(/^Ride Score/);
 
-    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByLabelText('Ride it in reverse')).toBeNull();
   });
 
   test('the switch reverses a loop to pass a storm’s location after it has cleared', async () => {
@@ -136,7 +136,7 @@ describe('direction', () => {
     await openRoute(phone, LOOP);
     await screen.findByText(/other way round .* miss the thunderstorms/);
 
-    fireEvent(screen.getByRole('switch', { name: 'Ride it in reverse' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Ride it in reverse'), 'valueChange', true);
 
     expect(await screen.findByLabelText('Ride Score 100 out of 100, Great')).toBeOnTheScreen();
     expect(screen.getByText('This forecast is for the loop in reverse.')).toBeOnTheScreen();

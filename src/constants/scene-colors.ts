@@ -26,14 +26,14 @@ export interface SkyColors {
 
 export const SKY_COLORS: Record<Sky, SkyColors> = {
   clear: {
-    sky: '#007B8A',
+    sky: '#007684',
     farHill: '#2FA98C',
     nearHill: '#86C556',
     tree: '#1E8050',
     road: '#F0C987',
   },
   cloud: {
-    sky: '#3E7490',
+    sky: '#3B708B',
     farHill: '#4C9C98',
     nearHill: '#7DB663',
     tree: '#25775A',

@@ -31,7 +31,7 @@ export function RideHero({ scene }: { scene: RideScene }) {
           <SceneWind {...scene.wind} />
           <SceneSky sky={scene.sky} isNight={scene.isNight} />
           <SceneLandscape elevationsM={scene.elevationsM} colors={skyColors} />
-          <SceneCyclist hasLights={scene.isNight} />
+          <SceneCyclist sky={scene.sky} isNight={scene.isNight} />
           <SceneTrack halves={scene.halves} />
         </G>
       </Svg>

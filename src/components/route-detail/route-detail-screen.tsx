@@ -24,7 +24,7 @@ export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInpu
   const { startAt, setStartAt } = useStartParam(timeZone);
   const { detail, isComputing } = useRouteDetail(routeInputs, startAt);
   const scrollRef = useRef<ScrollView>(null);
-  const verdictHeightRef = useRef(0);
+  const verdictBottomRef = useRef(0);
 
   const startRow = (
     <StartRow
@@ -44,7 +44,7 @@ export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInpu
           <View
             className="gap-2"
             onLayout={({ nativeEvent }) => {
-              verdictHeightRef.current = nativeEvent.layout.height;
+              verdictBottomRef.current = nativeEvent.layout.y + nativeEvent.layout.height;
             }}
           >
             <RouteHero route={route} scene={detail.scene} />
@@ -59,7 +59,7 @@ export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInpu
             </Card>
             <VerdictFooter
               route={route}
-              onShowDetail={() => scrollRef.current?.scrollTo({ y: verdictHeightRef.current })}
+              onShowDetail={() => scrollRef.current?.scrollTo({ y: verdictBottomRef.current })}
             />
           </View>
           <DetailSections route={route} detail={detail} />

@@ -5,12 +5,8 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import type { Verdict } from '@/domain/verdict/verdict';
 import { useRegion } from '@/hooks/units/use-region';
 import { useNow } from '@/hooks/use-now';
-import {
-  formatDayAndTime,
-  formatDuration,
-  formatForeignTimeZone,
-  formatRideTime,
-} from '@/utils/format-time';
+import { formatDayAndTime, formatForeignTimeZone } from '@/utils/format-time';
+import { describeRideTiming } from '@/utils/route-detail/ride-timing-text';
 
 import { StartPickerSheet } from '../start-picker/start-picker-sheet';
 import { Icon } from '../ui/icon';
@@ -34,8 +30,7 @@ export function StartRow({ startAt, timeZone, verdict, isComputing, onChange }: 
   const clock = { timeZone, uses24HourClock: region.uses24HourClock };
   const start = formatDayAndTime(startAt, clock, now);
   const details = compact([
-    verdict && formatDuration(verdict.elapsedTimeS),
-    verdict && `finish ${formatRideTime(verdict.finishAt, clock, startAt)}`,
+    ...(verdict ? describeRideTiming(verdict, region.uses24HourClock) : []),
     formatForeignTimeZone(timeZone, region.timeZone, startAt),
   ]);
   return (

@@ -42,7 +42,7 @@ export function PosterMap({ detail, onReady }: PosterMapProps) {
           <RouteMap windMap={detail.windMap} onSnapshot={handleSnapshot} />
         )}
       </View>
-      <Text variant="caption" color="muted" className="px-4 py-0.5 text-right">
+      <Text variant="caption" color="muted" className="bg-card px-4 py-0.5 text-right">
         © Mapbox © OpenStreetMap
       </Text>
     </>

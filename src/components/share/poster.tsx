@@ -6,12 +6,8 @@ import { SCENE_COLORS, SKY_COLORS } from '@/constants/scene-colors';
 import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
-import {
-  formatDate,
-  formatDuration,
-  formatForeignTimeZone,
-  formatWeekday,
-} from '@/utils/format-time';
+import { formatDate, formatForeignTimeZone, formatWeekday } from '@/utils/format-time';
+import { describeRideTiming } from '@/utils/route-detail/ride-timing-text';
 import { formatDistance } from '@/utils/units/format-measurement';
 
 import { WEATHER_CREDIT } from '../attribution/weather-attribution';
@@ -35,26 +31,30 @@ export function Poster({ title, detail: { verdict, scene }, children }: PosterPr
   const { startAt, timeZone } = verdict;
   const facts = compact([
     formatDistance(verdict.distanceM, units),
-    formatDuration(verdict.elapsedTimeS),
-    `finish ${formatTime(verdict.finishAt)}`,
+    ...describeRideTiming(verdict, region.uses24HourClock),
     formatForeignTimeZone(timeZone, region.timeZone, startAt),
   ]);
   return (
     <>
-      <View className="px-4 pb-2 pt-3" style={{ backgroundColor: SKY_COLORS[scene.sky].sky }}>
-        <Text variant="subheading" numberOfLines={2} style={TEXT_ON_SKY}>
-          {title}
-        </Text>
-        {/* A date, because "Tomorrow" is wrong by the time that the image is read. */}
-        <Text variant="title" style={TEXT_ON_SKY}>
-          {formatWeekday(startAt, timeZone, 'short')} {formatDate(startAt, timeZone)},{' '}
-          {formatTime(startAt)}
-        </Text>
-        <Text variant="smallStrong" style={TEXT_ON_SKY}>
-          {facts.join(' · ')}
-        </Text>
+      <View
+        className="border-b-keyline border-outline"
+        style={{ backgroundColor: SKY_COLORS[scene.sky].sky }}
+      >
+        <View className="px-4 pb-2 pt-3">
+          <Text variant="subheading" numberOfLines={2} style={TEXT_ON_SKY}>
+            {title}
+          </Text>
+          {/* A date, because "Tomorrow" is wrong by the time that the image is read. */}
+          <Text variant="title" style={TEXT_ON_SKY}>
+            {formatWeekday(startAt, timeZone, 'short')} {formatDate(startAt, timeZone)},{' '}
+            {formatTime(startAt)}
+          </Text>
+          <Text variant="smallStrong" style={TEXT_ON_SKY}>
+            {facts.join(' · ')}
+          </Text>
+        </View>
+        {children}
       </View>
-      <View className="border-b-keyline border-outline">{children}</View>
       <VerdictSummary verdict={verdict} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 bg-ink px-4 py-2">
         <Text variant="subheading" color="ground">
