@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { createPolygonGeometry } from '@dev/fixtures/polygon-geometry';
 import { createPassageInputs, evaluateScenario } from '@dev/fixtures/ride-scenario';
 import { generateGeometry } from '@dev/fixtures/tracks';
 
@@ -28,8 +29,8 @@ describe('prepareOppositeDirection', () => {
 describe('compareDirections', () => {
   const calm = { ...evaluateScenario().verdict, score: 80 };
   const stormy = { ...evaluateScenario({ weather: { thunder: true } }).verdict, score: 95 };
-  const headwindHome = { ...calm, windBack: { ...calm.windBack, kind: 'headwind' } } as const;
-  const tailwindHome = { ...calm, windBack: { ...calm.windBack, kind: 'tailwind' } } as const;
+  const headwindHome = { ...calm, finalTailwindMs: -3 };
+  const tailwindHome = { ...calm, finalTailwindMs: 3 };
 
   test('recommends a direction that scores 3 points more', () => {
     expect(compareDirections(calm, { ...calm, score: 83 })).toEqual({
@@ -45,6 +46,24 @@ describe('compareDirections', () => {
 
   test('recommends a tailwind home at a similar score', () => {
     expect(compareDirections(headwindHome, tailwindHome)?.reason).toBe('tailwind-home');
+  });
+
+  test('in a steady north-west wind, recommends finishing a square southwards, not westwards', () => {
+    const geometry = createPolygonGeometry([0, 0], [0, 5000], [5000, 5000], [5000, 0], [0, 0]);
+    const scenario = { geometry, weather: { windMs: 5, windDirDeg: 315 } };
+    const clockwise = evaluateScenario(scenario).verdict;
+    const anticlockwise = evaluateScenario({ ...scenario, isReversed: true }).verdict;
+
+    expect(compareDirections(clockwise, anticlockwise)?.reason).toBe('tailwind-home');
+    expect(compareDirections(anticlockwise, clockwise)).toBeNull();
+  });
+
+  test.each([
+    ['gains under 1.5 m/s', 0, 1.4],
+    ['is only stronger', 1.5, 4],
+  ])('ignores a tailwind home that %s', (_, currentMs, oppositeMs) => {
+    const current = { ...calm, finalTailwindMs: currentMs };
+    expect(compareDirections(current, { ...calm, finalTailwindMs: oppositeMs })).toBeNull();
   });
 
   test('does not recommend a tailwind home at a clearly lower score', () => {

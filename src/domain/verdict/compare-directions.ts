@@ -1,9 +1,11 @@
 import type { IncrementalTask } from '../incremental-task';
 import type { FlagKind, Verdict } from './verdict';
+import { classifyWind } from '../forecast/wind';
 import { prepareRoute } from '../pacing/prepare-route';
 import type { PassageInputs, PreparedRoute } from '../pacing/prepared-route';
 
 const CLEAR_SCORE_GAIN = 3;
+const CLEAR_TAILWIND_GAIN_MS = 1.5;
 
 export type DirectionAdvantage = { score: number; scoreGain: number } & (
   | { reason: 'avoids-flag'; flag: FlagKind }
@@ -33,8 +35,11 @@ export function compareDirections(current: Verdict, opposite: Verdict): Directio
   if (flag) return { ...scores, reason: 'avoids-flag', flag };
   if (scores.scoreGain >= CLEAR_SCORE_GAIN) return { ...scores, reason: 'higher-score' };
 
+  // Not `windBack`: it joins the same two points in both directions, so its mean hardly differs.
   const gainsTailwindHome =
-    opposite.windBack.kind === 'tailwind' && current.windBack.kind === 'headwind';
+    classifyWind(opposite.finalTailwindMs) === 'tailwind' &&
+    classifyWind(current.finalTailwindMs) !== 'tailwind' &&
+    opposite.finalTailwindMs - current.finalTailwindMs >= CLEAR_TAILWIND_GAIN_MS;
   return gainsTailwindHome && scores.scoreGain > -CLEAR_SCORE_GAIN
     ? { ...scores, reason: 'tailwind-home' }
     : null;

@@ -2,7 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { maxBy, sumBy, uniq } from 'es-toolkit';
 
 import { listCrosswindStretches } from './crosswind';
-import { measureHalfWind } from './half-wind';
+import { computeMeanTailwindMs, measureHalfWind } from './half-wind';
 import { findExtent } from './ride-extent';
 import { locateFlags } from './safety-flags';
 import { scorePlan } from './summarize-start';
@@ -13,6 +13,8 @@ import { computePassagePlan } from '../pacing/compute-passage-plan';
 import type { PassagePlan } from '../pacing/passage-plan';
 import type { PreparedRoute } from '../pacing/prepared-route';
 import { listSegmentConditions, type SegmentConditions } from '../pacing/segment-conditions';
+
+const FINAL_DISTANCE_SHARE = 1 / 4;
 
 function computeWindCostS({ pacing, sections }: PreparedRoute, plan: PassagePlan): number | null {
   if (pacing === 'replay') return null;
@@ -28,9 +30,11 @@ function* analyzeWind(route: PreparedRoute, plan: PassagePlan, conditions: Segme
   yield;
   // A route of one segment uses it for both halves.
   const backStartIndex = Math.min(route.turnSegmentIndex, conditions.length - 1);
+  const finalSegmentCount = Math.ceil(conditions.length * FINAL_DISTANCE_SHARE);
   return {
     windOut: measureHalfWind(conditions.slice(0, route.turnSegmentIndex)),
     windBack: measureHalfWind(conditions.slice(backStartIndex)),
+    finalTailwindMs: computeMeanTailwindMs(conditions.slice(-finalSegmentCount)),
     windCostS,
     crosswindStretches,
     worstCrosswind: maxBy(crosswindStretches, ({ maxCrosswindMs }) => maxCrosswindMs) ?? null,

@@ -6,27 +6,60 @@ import type { SegmentConditions } from '../pacing/segment-conditions';
 
 const CALM_WIND_MS = 2;
 /** A road that heads every way equally has 2/π (0.64) of the wind from the side. */
-const MIN_CROSSWIND_SHARE = 0.8;
-const MIN_CROSS_TO_ALONG_RATIO = 3;
+const MIN_CROSS_TO_TOTAL_RATIO = 0.75;
+const MAX_CROSS_TO_ALONG_RATIO = 3;
+const MIN_PREVAILING_DISTANCE_SHARE = 0.4;
+const MIN_PREVAILING_TO_OPPOSITE_RATIO = 1.5;
 
-function classifyHalf(wind: Omit<HalfWind, 'kind'>): HalfWind['kind'] {
-  const windClass = classifyWind(wind.tailwindMs);
-  if (windClass === 'neutral' && wind.windMs < CALM_WIND_MS) return 'calm';
-  const isFromTheSide =
-    wind.crosswindMs >= MIN_CROSSWIND_SHARE * wind.windMs &&
-    wind.crosswindMs >= MIN_CROSS_TO_ALONG_RATIO * Math.abs(wind.tailwindMs);
-  if (isFromTheSide) return 'crosswind';
-  return windClass === 'neutral' ? 'mixed' : windClass;
+const sumLengthM = (conditions: SegmentConditions[]) =>
+  sumBy(conditions, ({ segment }) => segment.lengthM);
+
+function computeMeanByDistance(
+  conditions: SegmentConditions[],
+  getValue: (entry: SegmentConditions) => number,
+): number {
+  const weightedSum = sumBy(conditions, (entry) => getValue(entry) * entry.segment.lengthM);
+  return weightedSum / sumLengthM(conditions);
+}
+
+export function computeMeanTailwindMs(conditions: SegmentConditions[]): number {
+  return computeMeanByDistance(conditions, ({ tailwindMs }) => tailwindMs);
+}
+
+/**
+ * The headwind or the tailwind, if it clearly outweighs the other. On a winding road the two
+ * largely cancel in `meanTailwindMs`, so that alone understates what the rider feels.
+ */
+function findPrevailingWind(conditions: SegmentConditions[], meanTailwindMs: number) {
+  const kind = meanTailwindMs > 0 ? 'tailwind' : 'headwind';
+  const matching = conditions.filter(({ tailwindMs }) => classifyWind(tailwindMs) === kind);
+  if (matching.length === 0) return null;
+
+  const distanceShare = sumLengthM(matching) / sumLengthM(conditions);
+  const speedMs = Math.abs(computeMeanTailwindMs(matching));
+  const contributionMs = speedMs * distanceShare;
+  const oppositeContributionMs = contributionMs - Math.abs(meanTailwindMs);
+  const isWidespread =
+    distanceShare >= MIN_PREVAILING_DISTANCE_SHARE || classifyWind(meanTailwindMs) === kind;
+  return isWidespread && contributionMs >= MIN_PREVAILING_TO_OPPOSITE_RATIO * oppositeContributionMs
+    ? ({ kind, speedMs, distanceShare } as const)
+    : null;
 }
 
 export function measureHalfWind(conditions: SegmentConditions[]): HalfWind {
-  const distanceM = sumBy(conditions, ({ segment }) => segment.lengthM);
-  const computeMean = (getValue: (entry: SegmentConditions) => number) =>
-    sumBy(conditions, (entry) => getValue(entry) * entry.segment.lengthM) / distanceM;
-  const wind = {
-    tailwindMs: computeMean(({ tailwindMs }) => tailwindMs),
-    crosswindMs: computeMean(({ crosswindMs }) => Math.abs(crosswindMs)),
-    windMs: computeMean(({ windMs }) => windMs),
-  };
-  return { kind: classifyHalf(wind), ...wind };
+  const tailwindMs = computeMeanTailwindMs(conditions);
+  const windMs = computeMeanByDistance(conditions, (entry) => entry.windMs);
+  const wholeHalf = { tailwindMs, distanceShare: 1 };
+  if (windMs < CALM_WIND_MS && classifyWind(tailwindMs) === 'neutral') {
+    return { ...wholeHalf, kind: 'calm', speedMs: windMs };
+  }
+
+  const crosswindMs = computeMeanByDistance(conditions, (entry) => Math.abs(entry.crosswindMs));
+  const prevailing = findPrevailingWind(conditions, tailwindMs);
+  if (prevailing && crosswindMs < MAX_CROSS_TO_ALONG_RATIO * prevailing.speedMs) {
+    return { ...prevailing, tailwindMs };
+  }
+  return crosswindMs >= MIN_CROSS_TO_TOTAL_RATIO * windMs
+    ? { ...wholeHalf, kind: 'crosswind', speedMs: crosswindMs }
+    : { ...wholeHalf, kind: 'mixed', speedMs: windMs };
 }

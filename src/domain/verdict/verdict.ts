@@ -55,15 +55,16 @@ export type Uncertainty =
   | { kind: 'unavailable' }
   | { kind: 'models-disagree'; windRangeMs: ValueRange | null; tempRangeC: ValueRange | null };
 
-/** The wind on one half of a ride: means by distance, at rider height. */
+/** The wind on one half of a ride. Speeds are means by distance, at rider height. */
 export interface HalfWind {
-  /** `mixed` is a half on which headwind and tailwind stretches cancel out. */
+  /** `mixed` is a half on which neither the headwind nor the tailwind prevails. */
   kind: 'headwind' | 'tailwind' | 'crosswind' | 'mixed' | 'calm';
-  /** Negative for a headwind. */
+  /** Of the component that `kind` names, over the part of the half that has it. */
+  speedMs: number;
+  /** That part, from 0 to 1. It is under 1 only for a headwind or a tailwind. */
+  distanceShare: number;
+  /** Over the whole half. Negative for a headwind. */
   tailwindMs: number;
-  /** From either side, so never negative. */
-  crosswindMs: number;
-  windMs: number;
 }
 
 export interface CrosswindStretch extends RideExtent {
@@ -103,6 +104,8 @@ export interface Verdict extends Omit<StartSummary, 'flags'> {
   uncertainty: Uncertainty;
   windOut: HalfWind;
   windBack: HalfWind;
+  /** The mean over the last quarter of the distance. Negative for a headwind. */
+  finalTailwindMs: number;
   /** Where it rains. Null on a dry ride. */
   rainExtent: RideExtent | null;
   /** Weather model identifiers, in the order that the ride meets them. */

@@ -4,7 +4,7 @@ import { describeDirectionAdvantage } from './direction-text';
 
 test.each([
   ['scores 84, 6 points more', { reason: 'higher-score' }],
-  ['gives you the tailwind on the way home', { reason: 'tailwind-home' }],
+  ['finishes with the wind behind you', { reason: 'tailwind-home' }],
   ['is forecast to miss the thunderstorms', { reason: 'avoids-flag', flag: 'thunder' }],
 ] as const)('says that the other direction %s', (expected, reason) => {
   expect(describeDirectionAdvantage({ score: 84, scoreGain: 6, ...reason })).toContain(expected);

@@ -14,6 +14,6 @@ export function describeDirectionAdvantage(advantage: DirectionAdvantage): strin
     case 'higher-score':
       return `The other way round scores ${advantage.score}, ${advantage.scoreGain} points more.`;
     case 'tailwind-home':
-      return 'The other way round gives you the tailwind on the way home.';
+      return 'The other way round finishes with the wind behind you.';
   }
 }

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { appendReturnLeg } from '@/domain/route/route-direction';
 import { METRIC_UNITS, US_UNITS } from '@/domain/units/units';
+import { createPolygonGeometry } from '@dev/fixtures/polygon-geometry';
 import { evaluateScenario, type RideScenario } from '@dev/fixtures/ride-scenario';
 import { rideScenarioArbitrary } from '@dev/fixtures/ride-scenario-arbitrary';
 import { generateGeometry } from '@dev/fixtures/tracks';
@@ -59,8 +60,29 @@ describe('one way north', () => {
       ({ lat }) => createWind(lat < 52.1 ? 20 : 0, 0),
     ],
     [
+      'A light push into a 5 km/h headwind in the first half, then a hard, dry ride to the finish into a 20 km/h headwind.',
+      ({ lat }) => createWind(lat < 52.1 ? 5 : 20, 0),
+    ],
+    [
       'Hardly any wind in the first half, then a dry ride to the finish in a 20 km/h crosswind.',
       ({ lat }) => createWind(lat < 52.1 ? 0 : 20, 90),
+    ],
+  ])('%s', (expected, weather) => {
+    expect(getSentence({ geometry, weather })).toBe(expected);
+  });
+});
+
+describe('6 km north, 4 km east and back', () => {
+  const geometry = appendReturnLeg(createPolygonGeometry([0, 0], [0, 6000], [4000, 6000]));
+
+  test.each<Example>([
+    [
+      'Quick going with a 12 km/h tailwind for most of the way out, then a steady, dry ride home, mostly into a 12 km/h headwind.',
+      createWind(12, 180),
+    ],
+    [
+      'Steady work into a 12 km/h headwind for part of the way out, then an easier, dry run home.',
+      createWind(12, 90),
     ],
   ])('%s', (expected, weather) => {
     expect(getSentence({ geometry, weather })).toBe(expected);

@@ -1,15 +1,18 @@
+import { compact } from 'es-toolkit';
+
 import { KMH_PER_MS } from '@/domain/units/speed';
 import type { Units } from '@/domain/units/units';
 import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
 
 import { addArticle, joinWithAnd } from './phrases';
-import { getNamedSpeedMs } from './wind-text';
 import { formatSpeedMs } from '../units/format-measurement';
 
 type Strength = 'light' | 'moderate' | 'strong';
 
 const MODERATE_WIND_KMH = 8;
 const STRONG_WIND_KMH = 15;
+const MAX_MERGED_DIFFERENCE_KMH = 6;
+const WHOLE_DISTANCE_SHARE = 0.8;
 
 const HEADWIND_OPENINGS = { light: 'a light push', moderate: 'steady work', strong: 'hard work' };
 const TAILWIND_OPENINGS = {
@@ -17,9 +20,10 @@ const TAILWIND_OPENINGS = {
   moderate: 'quick going with',
   strong: 'flying along with',
 };
+const PORTION_ADVERBS = { most: 'mostly', part: 'partly' };
 
 function getStrength(wind: HalfWind): Strength {
-  const speedKmh = getNamedSpeedMs(wind) * KMH_PER_MS;
+  const speedKmh = wind.speedMs * KMH_PER_MS;
   if (speedKmh >= STRONG_WIND_KMH) return 'strong';
   return speedKmh >= MODERATE_WIND_KMH ? 'moderate' : 'light';
 }
@@ -27,20 +31,34 @@ function getStrength(wind: HalfWind): Strength {
 /** "a 19 km/h headwind". */
 function nameWind(wind: HalfWind, units: Units): string {
   if (wind.kind === 'calm') return 'hardly any wind';
-  const speed = formatSpeedMs(getNamedSpeedMs(wind), units);
+  const speed = formatSpeedMs(wind.speedMs, units);
   return wind.kind === 'mixed'
-    ? `a mix of ${speed} headwinds and tailwinds`
+    ? `an even mix of ${speed} headwinds and tailwinds`
     : addArticle(`${speed} ${wind.kind}`);
 }
 
-/** Both halves as one, when they have the same kind of wind. */
+/** How much of its half has `wind`. Null for nearly all of it. */
+function getPortion({ distanceShare }: HalfWind): 'most' | 'part' | null {
+  if (distanceShare >= WHOLE_DISTANCE_SHARE) return null;
+  return distanceShare > 0.5 ? 'most' : 'part';
+}
+
+/** "for most of the way out", or `wholePhrase` when nearly all of `stretch` has `wind`. */
+function describeExtent(wind: HalfWind, stretch: string, wholePhrase: string): string {
+  const portion = getPortion(wind);
+  return portion ? `for ${portion} of ${stretch}` : wholePhrase;
+}
+
+/** Both halves as one, when they have the same kind of wind at a similar speed. */
 function mergeHalves({ windOut, windBack }: Verdict): HalfWind | null {
-  if (windOut.kind !== windBack.kind) return null;
+  const differenceKmh = Math.abs(windOut.speedMs - windBack.speedMs) * KMH_PER_MS;
+  const isSimilar = windOut.kind === 'calm' || differenceKmh <= MAX_MERGED_DIFFERENCE_KMH;
+  if (windOut.kind !== windBack.kind || !isSimilar) return null;
   return {
     kind: windOut.kind,
+    speedMs: (windOut.speedMs + windBack.speedMs) / 2,
+    distanceShare: (windOut.distanceShare + windBack.distanceShare) / 2,
     tailwindMs: (windOut.tailwindMs + windBack.tailwindMs) / 2,
-    crosswindMs: (windOut.crosswindMs + windBack.crosswindMs) / 2,
-    windMs: (windOut.windMs + windBack.windMs) / 2,
   };
 }
 
@@ -55,14 +73,22 @@ function describeClosing({ windOut, windBack, loop }: Verdict, isDry: boolean, u
   const strength = getStrength(windBack);
   const destination = loop === 'oneway' ? 'to the finish' : 'home';
   const dryness = isDry ? ', dry' : '';
+  const portion = getPortion(windBack);
+  const qualifier = portion ? `, ${PORTION_ADVERBS[portion]}` : '';
   switch (windBack.kind) {
     case 'tailwind': {
-      const run = `${strength === 'light' ? 'an easier' : 'a fast'}${dryness} run ${destination}`;
+      const isAfterHeadwind = windOut.kind === 'headwind';
+      const isFast = strength !== 'light' && portion === null;
+      const pace = isFast ? 'fast' : isAfterHeadwind && 'easier';
+      const adjectives = compact([pace, isDry && 'dry']).join(', ');
+      const run = addArticle(compact([adjectives, 'run', destination]).join(' '));
       // After a headwind, the tailwind goes without saying.
-      return windOut.kind === 'headwind' ? run : `${run} with ${name}`;
+      return isAfterHeadwind ? run : `${run}${qualifier} with ${name}`;
     }
-    case 'headwind':
-      return `a ${strength === 'strong' ? 'hard' : 'steady'}${dryness} ride ${destination} into ${name}`;
+    case 'headwind': {
+      const effort = strength === 'strong' ? 'hard' : 'steady';
+      return `a ${effort}${dryness} ride ${destination}${qualifier} into ${name}`;
+    }
     case 'calm':
       return `a calm${dryness} ride ${destination}`;
     default:
@@ -74,7 +100,10 @@ function describeClosing({ windOut, windBack, loop }: Verdict, isDry: boolean, u
 export function describeWindFeel(verdict: Verdict, adjectives: string[], units: Units): string {
   const wholeRide = mergeHalves(verdict);
   if (!wholeRide) {
-    const half = verdict.loop === 'oneway' ? 'in the first half' : 'on the way out';
+    const half =
+      verdict.loop === 'oneway'
+        ? describeExtent(verdict.windOut, 'the first half', 'in the first half')
+        : describeExtent(verdict.windOut, 'the way out', 'on the way out');
     const closing = describeClosing(verdict, adjectives.includes('dry'), units);
     return `${describeOpening(verdict.windOut, units)} ${half}, then ${closing}`;
   }
@@ -82,7 +111,8 @@ export function describeWindFeel(verdict: Verdict, adjectives: string[], units: 
     return `${joinWithAnd(['calm', ...adjectives])} from start to finish`;
   }
   const weather = adjectives.length > 0 ? `, in ${adjectives.join(', ')} weather` : '';
-  return `${describeOpening(wholeRide, units)} throughout${weather}`;
+  const extent = describeExtent(wholeRide, 'the ride', 'throughout');
+  return `${describeOpening(wholeRide, units)} ${extent}${weather}`;
 }
 
 /** The wind as a plain noun phrase: "a 19 km/h headwind and then hardly any wind". */

@@ -21,14 +21,8 @@ export function getHalfLabels(loop: RouteShape) {
     : { out: 'Out', back: 'Back' };
 }
 
-/** The speed of the component that `kind` names. */
-export function getNamedSpeedMs({ kind, tailwindMs, crosswindMs, windMs }: HalfWind): number {
-  if (kind === 'headwind' || kind === 'tailwind') return Math.abs(tailwindMs);
-  return kind === 'crosswind' ? crosswindMs : windMs;
-}
-
-export function describeHalfWind(wind: HalfWind, units: Units) {
-  return { speed: formatSpeedMs(getNamedSpeedMs(wind), units), label: WIND_LABELS[wind.kind] };
+export function describeHalfWind({ kind, speedMs }: HalfWind, units: Units) {
+  return { speed: formatSpeedMs(speedMs, units), label: WIND_LABELS[kind] };
 }
 
 /** Null for a replay, and for a difference of under a minute. */
