@@ -19,6 +19,7 @@ test.each([
   [61, 61, true],
   [180, 29, false],
   [180, 30, true],
+  [180, -1440, true],
 ])(
   'a forecast fetched %i min ago and received %i min ago is due: %s',
   (fetchedAgeMin, receivedAgeMin, expected) => {

@@ -12,10 +12,9 @@ export function isForecastRefreshDue(
 ): boolean {
   if (!track) return false;
   if (!forecast) return true;
-  return (
-    isForecastStale(forecast.fetchedAt, now) &&
-    now - forecast.receivedAt >= MIN_REFRESH_INTERVAL_MILLISECONDS
-  );
+  // `receivedAt` is in the future after the phone's clock is set back.
+  const isJustReceived = Math.abs(now - forecast.receivedAt) < MIN_REFRESH_INTERVAL_MILLISECONDS;
+  return isForecastStale(forecast.fetchedAt, now) && !isJustReceived;
 }
 
 /** The fetch time of the oldest forecast of `routes`, or null when none has a forecast. */

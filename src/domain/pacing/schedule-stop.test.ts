@@ -15,6 +15,8 @@ test.each([
   ['from after midnight to that morning', '2027-06-16T01:30+02:00', '05:00', 3.5],
   ['an hour less when the clocks go forward', '2027-03-27T23:00+01:00', '05:00', 5],
   ['an hour more when the clocks go back', '2027-10-30T23:00+02:00', '05:00', 7],
+  ['until 03:30 when 02:30 is skipped', '2027-03-28T01:00+01:00', '02:30', 1.5],
+  ['inside the repeated hour', '2027-10-31T02:15+01:00', '02:45', 0.5],
   ['not at all within the minute of departure', '2027-06-15T17:30:40+02:00', '17:30', 0],
 ])('a stop until a clock time waits %s', (_, arrival, clockTime, expectedHours) => {
   expect(scheduleUntil(arrival, clockTime)).toMatchObject({

@@ -1,4 +1,9 @@
-import { millisecondsInSecond, minutesInDay, minutesInHour } from 'date-fns/constants';
+import {
+  millisecondsInMinute,
+  millisecondsInSecond,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
 
 import type { PassageStop } from './passage-plan';
 import type { PreparedStop } from './prepared-route';
@@ -17,7 +22,11 @@ function findClockTime(arrivalAt: number, minuteOfDay: number, timeZone: string)
   if (waitMinutes > maxWaitMinutes) return null;
 
   const epochDay = isOvernight ? arrival.epochDay + 1 : arrival.epochDay;
-  return Math.max(arrivalAt, getInstant({ epochDay, minuteOfDay }, timeZone));
+  const firstOccurrenceAt = getInstant({ epochDay, minuteOfDay }, timeZone);
+  // In the hour that repeats when the clocks go back, the first occurrence can precede the arrival.
+  return firstOccurrenceAt >= arrivalAt
+    ? firstOccurrenceAt
+    : arrivalAt + waitMinutes * millisecondsInMinute;
 }
 
 export function scheduleStop(stop: PreparedStop, arrivalAt: number, timeZone: string): PassageStop {

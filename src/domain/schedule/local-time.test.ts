@@ -34,3 +34,8 @@ test.each([
 ])('%s', (_, localTime, expected) => {
   expect(getInstant(parseLocalTime(localTime), 'Europe/Amsterdam')).toBe(Date.parse(expected));
 });
+
+test('a zone that the runtime does not know reads as the runtime’s own zone', () => {
+  const time = new Date(2027, 5, 15, 8, 30).getTime();
+  expect(getLocalTime(time, 'Europe/Unknown').minuteOfDay).toBe(8 * 60 + 30);
+});

@@ -10,10 +10,17 @@ interface LocalTime {
 
 const midnightOffsetCache = new Map<string, number>();
 
+/** An older phone rejects newer zone names, such as Europe/Kyiv. Its own zone then applies. */
+function lookUpOffsetMinutes(time: number, timeZone: string): number {
+  const date = new Date(time);
+  const offsetMinutes = tzOffset(timeZone, date);
+  return Number.isNaN(offsetMinutes) ? -date.getTimezoneOffset() : offsetMinutes;
+}
+
 function getOffsetAtUtcMidnight(utcDay: number, timeZone: string): number {
   const key = `${timeZone} ${utcDay}`;
   const offsetMinutes =
-    midnightOffsetCache.get(key) ?? tzOffset(timeZone, new Date(utcDay * millisecondsInDay));
+    midnightOffsetCache.get(key) ?? lookUpOffsetMinutes(utcDay * millisecondsInDay, timeZone);
   midnightOffsetCache.set(key, offsetMinutes);
   return offsetMinutes;
 }
@@ -23,7 +30,7 @@ function getOffsetMilliseconds(time: number, timeZone: string): number {
   const utcDay = Math.floor(time / millisecondsInDay);
   const offsetMinutes = getOffsetAtUtcMidnight(utcDay, timeZone);
   const isConstant = offsetMinutes === getOffsetAtUtcMidnight(utcDay + 1, timeZone);
-  return (isConstant ? offsetMinutes : tzOffset(timeZone, new Date(time))) * millisecondsInMinute;
+  return (isConstant ? offsetMinutes : lookUpOffsetMinutes(time, timeZone)) * millisecondsInMinute;
 }
 
 export function getLocalTime(time: number, timeZone: string): LocalTime {
