@@ -3,14 +3,15 @@ import { describe, expect, test } from 'vitest';
 import { createRideConditions } from '@dev/fixtures/ride-conditions';
 
 import { findBandChanges } from './band-changes';
+import { runToCompletion } from '../incremental-task';
 
 function getStartBand(stretch, coldSensitivity = 0) {
-  return findBandChanges(createRideConditions({ lengthKm: 10, ...stretch }), coldSensitivity)
-    .startBand;
+  const ride = createRideConditions({ lengthKm: 10, ...stretch });
+  return runToCompletion(findBandChanges(ride, coldSensitivity)).startBand;
 }
 
 function listChanges(...stretches) {
-  return findBandChanges(createRideConditions(...stretches), 0).changes.map(
+  return runToCompletion(findBandChanges(createRideConditions(...stretches), 0)).changes.map(
     ({ conditions, toBand, terrain }) => ({
       atKm: conditions.segment.startDistanceM / 1000,
       toBand,
@@ -26,7 +27,8 @@ describe('the start band', () => {
     [7, 2],
     [14.9, 3],
     [15, 4],
-    [35, 5],
+    [20, 4],
+    [20.1, 5],
   ])('at an apparent %d °C is %d', (apparentC, expectedBand) => {
     expect(getStartBand({ apparentC })).toBe(expectedBand);
   });

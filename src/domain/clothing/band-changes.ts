@@ -3,11 +3,13 @@ import { round, sumBy } from 'es-toolkit';
 import { type ClothingBand, getClothingBand } from './clothing-band';
 import { computeFeltTempC, isRaining } from './felt-temperature';
 import { findLongSlopes, type Slope } from './long-slopes';
+import type { IncrementalTask } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** A band changes only this far past its boundary, so that the plan does not alternate. */
 const HYSTERESIS_C = 1;
 const MIN_CHANGE_DURATION_S = 15 * 60;
+const SEGMENTS_PER_STEP = 1000;
 
 export interface BandChange {
   conditions: SegmentConditions;
@@ -80,13 +82,17 @@ function getTerrain(previous: Exposure | undefined, current: Exposure): BandChan
 }
 
 /** The band to start in, and each change of band that is worth stopping for. */
-export function findBandChanges(ride: SegmentConditions[], coldSensitivity: number) {
+export function* findBandChanges(
+  ride: SegmentConditions[],
+  coldSensitivity: number,
+): IncrementalTask<{ startBand: ClothingBand; changes: BandChange[] }> {
   const exposures = listExposures(ride, coldSensitivity);
   const startBand = getMeanBand(getPeriodAhead(exposures, 0).period);
   const changes: BandChange[] = [];
   let band = startBand;
 
   for (const [index, exposure] of exposures.entries()) {
+    if (index % SEGMENTS_PER_STEP === 0) yield;
     const direction = compareWithBand(exposure, band);
     if (direction === 0 || isChangeDeferred(exposure, band, direction)) continue;
     const { period, isComplete } = getPeriodAhead(exposures, index);

@@ -5,8 +5,10 @@ export const CLOTHING_BANDS = [0, 1, 2, 3, 4, 5] as const;
 export type ClothingBand = (typeof CLOTHING_BANDS)[number];
 
 const BAND_WIDTH_C = 5;
+const WARMEST_BAND = 5;
+const WARMEST_BAND_ABOVE_C = 20;
 
 export function getClothingBand(feltTempC: number): ClothingBand {
-  const band = Math.floor(feltTempC / BAND_WIDTH_C) + 1;
-  return clamp(band, 0, CLOTHING_BANDS.length - 1) as ClothingBand;
+  if (feltTempC > WARMEST_BAND_ABOVE_C) return WARMEST_BAND;
+  return clamp(Math.floor(feltTempC / BAND_WIDTH_C) + 1, 0, WARMEST_BAND - 1) as ClothingBand;
 }

@@ -3,16 +3,16 @@ import { expect, test } from 'vitest';
 
 import { createRideConditions } from '@dev/fixtures/ride-conditions';
 
-import { planClothing } from './clothing-plan';
+import { buildClothingPlan } from './clothing-plan';
 import { BODY_PARTS, GARMENTS_BY_BODY_PART } from './garments';
+import { runToCompletion } from '../incremental-task';
 
 const BAND_TEMPERATURES_C = [-3, 2.5, 7.5, 12.5, 17.5, 25];
 
-const planStretches = (...stretches) =>
-  planClothing(
-    createRideConditions(...stretches.map((stretch) => ({ lengthKm: 10, ...stretch }))),
-    0,
-  );
+function planStretches(...stretches) {
+  const ride = createRideConditions(...stretches.map((stretch) => ({ lengthKm: 10, ...stretch })));
+  return runToCompletion(buildClothingPlan(ride, 0));
+}
 
 test.each(BAND_TEMPERATURES_C)('every body part has a garment at %d °C', (apparentC) => {
   const { wornAtStart } = planStretches({ apparentC });
@@ -82,4 +82,9 @@ test('overshoes are worn from a cold start', () => {
 
 test('overshoes are not carried from a mild start', () => {
   expect(planStretches({ apparentC: 12 }, { apparentC: 2 }).carried).not.toContain('overshoes');
+});
+
+test('a cold start to a mild day covers the whole leg', () => {
+  const { wornAtStart } = planStretches({ apparentC: 2 }, { apparentC: 17 });
+  expect(intersection(GARMENTS_BY_BODY_PART.legs, wornAtStart)).toEqual(['shorts', 'leg-warmers']);
 });

@@ -4,11 +4,13 @@ import { type BandChange, findBandChanges } from './band-changes';
 import { CLOTHING_BANDS, type ClothingBand } from './clothing-band';
 import { isRaining } from './felt-temperature';
 import { BASE_OUTFITS, type Garment, POCKET_LAYERS } from './garments';
+import { type IncrementalTask, runToCompletion } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
 const SHOWER_PROBABILITY_PERCENT = 50;
 const OVERSHOES_BAND = 1;
+const LEG_WARMERS_BAND = 2;
 
 export interface LayerChange {
   action: 'add' | 'remove';
@@ -39,11 +41,17 @@ function listGarments(band: ClothingBand, { startBand, warmestBand, hasWaterproo
     .filter((garment) => garment !== 'overshoes' || startBand <= OVERSHOES_BAND)
     // A waterproof also stops the wind, so one jacket is enough.
     .map((garment) => (garment === 'wind-jacket' && hasWaterproof ? 'waterproof' : garment));
-  return uniq([...BASE_OUTFITS[warmestBand], ...layers]);
+  // Knee warmers leave the shins bare, which is too little for a start under 10 °C.
+  return uniq([...BASE_OUTFITS[warmestBand], ...layers]).map((garment) =>
+    garment === 'knee-warmers' && startBand <= LEG_WARMERS_BAND ? 'leg-warmers' : garment,
+  );
 }
 
-export function planClothing(ride: SegmentConditions[], coldSensitivity: number): ClothingPlan {
-  const { startBand, changes } = findBandChanges(ride, coldSensitivity);
+export function* buildClothingPlan(
+  ride: SegmentConditions[],
+  coldSensitivity: number,
+): IncrementalTask<ClothingPlan> {
+  const { startBand, changes } = yield* findBandChanges(ride, coldSensitivity);
   const bands = [startBand, ...changes.map((change) => change.toBand)];
   const warmestBand = Math.max(...bands) as ClothingBand;
   const firstRain = ride.find(isRaining);
@@ -76,4 +84,8 @@ export function planClothing(ride: SegmentConditions[], coldSensitivity: number)
     rainFromM: firstRain?.segment.startDistanceM ?? null,
     needsLights: ride.some((conditions) => conditions.isDark),
   };
+}
+
+export function planClothing(ride: SegmentConditions[], coldSensitivity: number): ClothingPlan {
+  return runToCompletion(buildClothingPlan(ride, coldSensitivity));
 }

@@ -51,9 +51,17 @@ test('a stop under five minutes does not reduce the bottles to carry', () => {
   expect(planFourHours({ stops }).carriedBottleCount).toBe(3);
 });
 
-test('two stops at one segment make no empty leg', () => {
-  const stop = { segmentIndex: HALFWAY_INDEX, durationS: 600 };
-  expect(planFourHours({ stops: [stop, stop] }).legs).toHaveLength(2);
+test('two stops at one segment are one refill', () => {
+  const stops = [70, 1800].map((durationS) => ({ segmentIndex: HALFWAY_INDEX, durationS }));
+  expect(planFourHours({ stops }).legs).toMatchObject([
+    { refillDurationS: 1870 },
+    { refillDurationS: null },
+  ]);
+});
+
+test('a stop that the rider rides straight through is no refill', () => {
+  const stops = [{ segmentIndex: HALFWAY_INDEX, durationS: 0 }];
+  expect(planFourHours({ stops }).legs).toHaveLength(1);
 });
 
 test('two bottles last three hours on a mild day', () => {

@@ -24,7 +24,7 @@ export interface FuelNeed {
   bottleCount: number;
 }
 
-export interface FuelLeg extends FuelNeed {
+interface FuelLeg extends FuelNeed {
   /** Duration of the stop that ends this leg. Null on the last leg. */
   refillDurationS: number | null;
 }
@@ -57,17 +57,23 @@ function computeFuelNeed(stretch: SegmentConditions[], carbsGPerH: number): Fuel
   };
 }
 
+/** Joins stops at one segment, and drops those at which the rider is late and rides straight on. */
+function mergeStops(stops: FuelStop[]): FuelStop[] {
+  const durationsBySegment = new Map<number, number>();
+  for (const { segmentIndex, durationS } of stops) {
+    durationsBySegment.set(segmentIndex, (durationsBySegment.get(segmentIndex) ?? 0) + durationS);
+  }
+  return [...durationsBySegment]
+    .map(([segmentIndex, durationS]) => ({ segmentIndex, durationS }))
+    .filter(({ durationS }) => durationS > 0);
+}
+
 function splitAtStops(ride: SegmentConditions[], stops: FuelStop[], carbsGPerH: number): FuelLeg[] {
   const firstIndexes = [0, ...stops.map((stop) => stop.segmentIndex)];
-  return (
-    firstIndexes
-      .map((firstIndex, legIndex) => ({
-        ...computeFuelNeed(ride.slice(firstIndex, firstIndexes[legIndex + 1]), carbsGPerH),
-        refillDurationS: stops[legIndex]?.durationS ?? null,
-      }))
-      // Two stops at one place have no leg between them.
-      .filter((leg) => leg.movingTimeS > 0)
-  );
+  return firstIndexes.map((firstIndex, legIndex) => ({
+    ...computeFuelNeed(ride.slice(firstIndex, firstIndexes[legIndex + 1]), carbsGPerH),
+    refillDurationS: stops[legIndex]?.durationS ?? null,
+  }));
 }
 
 export function planFuel(
@@ -75,11 +81,12 @@ export function planFuel(
   stops: FuelStop[],
   carbsGPerH: number,
 ): FuelPlan {
-  const waterStops = stops.filter((stop) => stop.durationS >= MIN_WATER_STOP_DURATION_S);
+  const refills = mergeStops(stops);
+  const waterStops = refills.filter((stop) => stop.durationS >= MIN_WATER_STOP_DURATION_S);
   const legsBetweenWater = splitAtStops(ride, waterStops, carbsGPerH);
   const total = computeFuelNeed(ride, carbsGPerH);
   return {
-    legs: splitAtStops(ride, stops, carbsGPerH),
+    legs: splitAtStops(ride, refills, carbsGPerH),
     total,
     carriedBottleCount: Math.max(1, ...legsBetweenWater.map((leg) => leg.bottleCount)),
     bottleCageRangeM: (total.toM * BOTTLE_CAGE_COUNT * BOTTLE_ML) / total.fluidMl,
