@@ -5,11 +5,14 @@ import { expect, test } from 'vitest';
 
 import { buildDatabaseUrl, getConfiguredDatabaseName } from './database-url';
 
-test('connects as the OS user on the local socket without any variable', () => {
-  const { host, user, database } = new Client(buildDatabaseUrl('rides', {}));
-  expect(host).toMatch(/^\//);
-  expect({ user, database }).toEqual({ user: userInfo().username, database: 'rides' });
-});
+test.each([{}, { PGHOST: '', PGUSER: '' }])(
+  'connects as the OS user on the local socket with the variables %o',
+  (environment) => {
+    const { host, user, database } = new Client(buildDatabaseUrl('rides', environment));
+    expect(host).toMatch(/^\//);
+    expect({ user, database }).toEqual({ user: userInfo().username, database: 'rides' });
+  },
+);
 
 test('honours PGHOST and PGUSER', () => {
   const client = new Client(buildDatabaseUrl('rides', { PGHOST: 'db.example', PGUSER: 'app' }));

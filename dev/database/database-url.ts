@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
+import { omitBy } from 'es-toolkit';
+
 import type { Environment } from '../../server/src/config.ts';
 import { SetupError } from '../stack/setup-error';
 
 /** Debian's default, then that of Homebrew and Postgres.app. */
-
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'] as const;
 
 function findSocketDirectory(port = '5432'): string {
@@ -36,13 +37,14 @@ export function buildDatabaseUrl(
   databaseName: string,
   environment: Environment = process.env,
 ): string {
+  const { PGHOST, PGPORT, PGUSER } = omitBy(environment, (value) => value === '');
   const url = parseDatabaseUrl(environment);
   url.pathname = `/${encodeURIComponent(databaseName)}`;
   if (url.hostname === '' && !url.searchParams.has('host')) {
-    url.searchParams.set('host', environment.PGHOST ?? findSocketDirectory(environment.PGPORT));
+    url.searchParams.set('host', PGHOST ?? findSocketDirectory(PGPORT));
   }
   if (url.username === '' && !url.searchParams.has('user')) {
-    url.searchParams.set('user', environment.PGUSER ?? userInfo().username);
+    url.searchParams.set('user', PGUSER ?? userInfo().username);
   }
   return url.href;
 }

@@ -14,6 +14,7 @@ const ERRORS = {
   'a missing role': createServerError('28000', 'InitializeSessionUserId'),
   'a wrong password': createServerError('28P01', 'auth_failed'),
   'a role without CREATEDB': createServerError('42501', 'createdb'),
+  "another role's database": createServerError('42501', 'aclcheck_error'),
 };
 
 test.each([
@@ -23,6 +24,7 @@ test.each([
   ['a missing role', 'darwin', 'PGUSER="$USER" createuser --createdb app'],
   ['a wrong password', 'linux', 'export DATABASE_URL='],
   ['a role without CREATEDB', 'linux', `psql -d postgres -c 'ALTER ROLE "app" CREATEDB'`],
+  ["another role's database", 'linux', 'export DATABASE_URL=postgresql:///ridevane_app'],
 ] as const)('%s on %s gives the command "%s"', (problem, platform, expectedCommand) => {
   expect(describeDatabaseError(ERRORS[problem], TARGET, platform)).toContain(expectedCommand);
 });

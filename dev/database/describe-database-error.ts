@@ -28,6 +28,10 @@ export function describeDatabaseError(
   if (serverError?.code === INSUFFICIENT_PRIVILEGE && serverError.routine === 'createdb') {
     return `The PostgreSQL role "${user}" may not create databases. Run: ${asAdmin}psql -d postgres -c 'ALTER ROLE "${user}" CREATEDB'`;
   }
+  if (serverError?.code === INSUFFICIENT_PRIVILEGE) {
+    const authority = host.startsWith('/') ? '' : `${user}:PASSWORD@${host}:${port}`;
+    return `The PostgreSQL role "${user}" may not use this database. To get one of its own, run: export DATABASE_URL=postgresql://${authority}/ridevane_${user}`;
+  }
   // Failed peer authentication has the same code as a missing role, and messages are translated.
   if (serverError?.routine === 'InitializeSessionUserId') {
     return `PostgreSQL has no login role "${user}". Run: ${asAdmin}createuser --createdb ${user}`;

@@ -1,5 +1,6 @@
 import cors from 'cors';
 import express from 'express';
+import { Client, DatabaseError } from 'pg';
 import type { DestinationStream } from 'pino';
 
 import { createApplication } from '../../server/src/application.ts';
@@ -7,6 +8,8 @@ import type { Clock } from '../../server/src/clock.ts';
 import { type Environment, parseConfig } from '../../server/src/config.ts';
 import { type HttpServer, startHttpServer } from '../../server/src/http/http-server.ts';
 import { createLogger } from '../../server/src/logger.ts';
+import { describeDatabaseError } from '../database/describe-database-error';
+import { SetupError } from '../stack/setup-error';
 
 interface DevServerOptions {
   environment: Environment;
@@ -14,12 +17,19 @@ interface DevServerOptions {
   logDestination?: DestinationStream;
 }
 
+function explainStartupError(error: unknown, databaseUrl: string): never {
+  if (!(error instanceof Error && error.cause instanceof DatabaseError)) throw error;
+  throw new SetupError(describeDatabaseError(error.cause, new Client(databaseUrl)));
+}
+
 /** The server's development entry: the production application, plus CORS for the browser preview. */
 export async function startDevServer(options: DevServerOptions): Promise<HttpServer> {
   await using resources = new AsyncDisposableStack();
   const config = parseConfig(options.environment);
   const logger = createLogger(config.LOG_LEVEL, options.logDestination);
-  const application = await createApplication({ config, logger, clock: options.clock });
+  const application = await createApplication({ config, logger, clock: options.clock }).catch(
+    (error: unknown) => explainStartupError(error, config.DATABASE_URL),
+  );
   resources.defer(application.close);
 
   const app = express().disable('x-powered-by').use(cors(), application.handler);
