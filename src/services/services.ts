@@ -49,6 +49,8 @@ export function createServices(adapters: Adapters) {
     storage,
     forecastRefresher: createForecastRefresher(storage, adapters.forecastClient),
     enqueueScoring: pLimit(CONCURRENT_SCORING_COUNT),
+    // One route at a time for each priority, which bounds the tracks in memory.
+    scoringQueues: { high: pLimit(1), low: pLimit(1) },
   };
 }
 
