@@ -10,12 +10,13 @@ import { createForecastRefresher } from './forecast-refresher';
 
 /** Every fetch is pending until `response` settles. A route is identified by its longitude. */
 function createRefresher() {
-  const { storage } = createTestStorage();
+  const { storage, fileStore } = createTestStorage();
   const response = Promise.withResolvers<RouteForecast>();
   const fetchForecast = vi.fn<ForecastClient['fetchForecast']>(() => response.promise);
   return {
     ...createForecastRefresher(storage, { fetchForecast }),
     storage,
+    fileStore,
     response,
     fetchForecast,
     listFetchedLongitudes: () => fetchForecast.mock.calls.map(([locations]) => locations[0]?.lon),
@@ -108,4 +109,12 @@ test('skips a route whose forecast was replaced after it was read', async () => 
   await refreshForecast(route, { priority: 'low' });
 
   expect(fetchForecast).toHaveBeenCalledTimes(1);
+});
+
+test('skips a route whose track is unreadable, without failing', async () => {
+  const { fileStore, addRouteAt, refreshForecast } = createRefresher();
+  const route = await addRouteAt(1);
+  fileStore.entries.clear();
+
+  await expect(refreshForecast(route, { priority: 'low' })).resolves.toBeUndefined();
 });

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { listForecastLocations } from '@/domain/forecast/forecast-locations';
 import type { IncrementalTask } from '@/domain/incremental-task';
 import type { Route } from '@/domain/library/route';
+import { UnreadableTrackError } from '@/domain/library/unreadable-track-error';
 import type { Position, RouteGeometry } from '@/domain/route/route-geometry';
 import { buildSegments } from '@/domain/route/segments';
 
@@ -48,7 +49,11 @@ export function createForecastRefresher(
   ): Promise<undefined> {
     const route = await storage.routes.getRecord(id);
     if (!route || route.forecast?.fileId !== previous?.fileId) return;
-    const geometry = await storage.routes.readTrack(id);
+    const geometry = await storage.routes.readTrack(id).catch((error: unknown) => {
+      // The route's own row reports this. As a failed refresh it would warn about the whole list.
+      if (error instanceof UnreadableTrackError) return null;
+      throw error;
+    });
     if (!geometry) return;
     const locations = await runInSlices(listLocations(geometry), { priority });
     const forecast = await forecastClient.fetchForecast(locations, priority);

@@ -1,13 +1,13 @@
-export function createChangeEmitter() {
-  const listeners = new Set<() => void>();
+export function createChangeEmitter<Change = void>() {
+  const listeners = new Set<(change: Change) => void>();
   return {
     /** Returns the unsubscribe function. */
-    subscribe: (listener: () => void): (() => void) => {
+    subscribe: (listener: (change: Change) => void): (() => void) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    emitChange: () => {
-      for (const listener of listeners) listener();
+    emitChange: (change: Change) => {
+      for (const listener of listeners) listener(change);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { DEFAULT_SETTINGS } from '@/domain/library/settings';
 import {
@@ -39,6 +39,20 @@ describe('expiry', () => {
     expect(await fileStore.listFileNames('documents')).toHaveLength(2);
   });
 
+  test.each([
+    [13, 2],
+    [15, 1],
+  ])('after %i days the purge leaves %i of a track and a forecast', async (dayCount, fileCount) => {
+    const { storage, fileStore, advanceClock, restartStorage } = createTestStorage();
+    const { id } = await addFileRoute(storage);
+    advanceClock(dayCount * millisecondsInDay);
+
+    await restartStorage().purgeExpired();
+
+    expect(fileStore.entries.size).toBe(fileCount);
+    expect(await restartStorage().routes.readTrack(id)).toEqual(STORED_GEOMETRY);
+  });
+
   test('a sync renews a record but not its track', async () => {
     const { storage, fileStore, advanceClock } = createTestStorage();
     await addPlatformRoute(storage, 'activity', { expiresAt });
@@ -60,6 +74,16 @@ describe('orphan files', () => {
     await storage.purgeExpired();
 
     expect(fileStore.entries.size).toBe(0);
+  });
+
+  test('are not deleted when the records cannot be read', async () => {
+    const { storage, keyValueStore, fileStore, restartStorage } = createTestStorage();
+    await addFileRoute(storage);
+    vi.spyOn(keyValueStore, 'readValues').mockRejectedValue(new Error('I/O error.'));
+
+    await expect(restartStorage().purgeExpired()).rejects.toThrow('I/O error.');
+
+    expect(fileStore.entries.size).toBe(2);
   });
 
   test('do not include the file of a route that is being saved', async () => {
@@ -116,11 +140,34 @@ describe('settings', () => {
       isOnboardingCompleted: true,
     });
   });
+});
 
-  test('are the defaults when the stored record is corrupt', async () => {
-    const { storage, keyValueStore } = createTestStorage();
-    keyValueStore.entries.set('settings', '{');
+describe('unreadable settings', () => {
+  async function overwriteUnreadableSettings() {
+    const testStorage = createTestStorage();
+    testStorage.keyValueStore.entries.set('settings', '{');
+    await testStorage.storage.settings.updateValue((settings) => settings);
+    return testStorage;
+  }
+
+  test('are replaced by the defaults', async () => {
+    const { storage } = await overwriteUnreadableSettings();
 
     expect(await storage.settings.readValue()).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test('stay on disk and are reported', async () => {
+    const { storage, keyValueStore } = await overwriteUnreadableSettings();
+
+    expect([...keyValueStore.entries.values()]).toContain('{');
+    expect(await storage.hasUnreadableSettings()).toBe(true);
+  });
+
+  test('are deleted on request', async () => {
+    const { storage } = await overwriteUnreadableSettings();
+
+    await storage.deleteUnreadableRecords();
+
+    expect(await storage.hasUnreadableSettings()).toBe(false);
   });
 });

@@ -13,6 +13,8 @@ import { createRouteRepository, getTombstonesKey } from './route-repository';
 import type { StorageDependencies } from './storage-context';
 import { createStoredValue } from './stored-value';
 
+const SETTINGS_BACKUP_KEY = 'unreadable-settings';
+
 export type Storage = ReturnType<typeof createStorage>;
 
 /** Keeps the records in memory and holds the write lock, so an app has one instance. */
@@ -28,7 +30,9 @@ export function createStorage(dependencies: StorageDependencies) {
     key: 'settings',
     schema: settingsSchema,
     defaultValue: DEFAULT_SETTINGS,
+    backupKey: SETTINGS_BACKUP_KEY,
   });
+  const forecasts = createForecastRepository(context, routeTable);
 
   const deleteFromTables = (deleteFromTable: (table: (typeof tables)[number]) => Promise<void>) =>
     runExclusively(async () => {
@@ -36,13 +40,15 @@ export function createStorage(dependencies: StorageDependencies) {
       await deleteOrphanFiles(fileStore, tables);
     });
 
-  const deleteUnreadableRecords = () =>
-    deleteFromTables(async (table) => table.deleteRecords(await table.listUnreadableIds()));
+  const deleteUnreadableRecords = async () => {
+    await deleteFromTables(async (table) => table.deleteRecords(await table.listUnreadableIds()));
+    await keyValueStore.deleteKeys([SETTINGS_BACKUP_KEY]);
+  };
 
   return {
     routes: createRouteRepository(context, routeTable),
     rides: createRideRepository(context, rideTable),
-    forecasts: createForecastRepository(context, routeTable),
+    forecasts,
     settings,
     deleteUnreadableRecords,
 
@@ -51,8 +57,17 @@ export function createStorage(dependencies: StorageDependencies) {
       return ids.length;
     },
 
-    /** Deletes expired records, expired tracks and orphan files. */
-    purgeExpired: () => deleteFromTables((table) => table.purgeExpired()),
+    /** Whether the defaults have replaced settings that could not be read. */
+    hasUnreadableSettings: async () => {
+      const [text = null] = await keyValueStore.readValues([SETTINGS_BACKUP_KEY]);
+      return text !== null;
+    },
+
+    /** Deletes expired records, tracks and forecasts, and orphan files. */
+    purgeExpired: async () => {
+      await deleteFromTables((table) => table.purgeExpired());
+      await forecasts.purgeExpired();
+    },
 
     deleteSource: async (source: PlatformSource) => {
       await deleteFromTables((table) =>

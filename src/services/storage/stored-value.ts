@@ -20,6 +20,8 @@ interface StoredValueOptions<Value> {
   key: string;
   schema: z.ZodType<Value>;
   defaultValue: NoInfer<Value>;
+  /** The key to which an update copies unreadable text before it overwrites it. */
+  backupKey?: string;
 }
 
 /** One small record under a fixed key. */
@@ -28,6 +30,7 @@ export function createStoredValue<Value>({
   key,
   schema,
   defaultValue,
+  backupKey,
 }: StoredValueOptions<Value>): StoredValue<Value> {
   const runExclusively = pLimit(1);
   const { subscribe, emitChange } = createChangeEmitter();
@@ -37,12 +40,20 @@ export function createStoredValue<Value>({
     return deserializeData(text, schema) ?? defaultValue;
   }
 
+  async function backUpUnreadableText(targetKey: string) {
+    const [text = null] = await keyValueStore.readValues([key]);
+    if (text !== null && deserializeData(text, schema) === null) {
+      await keyValueStore.writeEntries([[targetKey, text]]);
+    }
+  }
+
   return {
     subscribe,
     readValue,
     updateValue: (update) =>
       runExclusively(async () => {
         const value = schema.parse(update(await readValue()));
+        if (backupKey !== undefined) await backUpUnreadableText(backupKey);
         await keyValueStore.writeEntries([[key, serializeData(value)]]);
         emitChange();
         return value;
