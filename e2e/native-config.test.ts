@@ -39,10 +39,18 @@ const listPermissions = (mergeRule?: string) =>
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
 
 describe('iOS', () => {
-  test('asks for no permission but the development client’s local network', () => {
-    expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-      'NSLocalNetworkUsageDescription',
-    ]);
+  test('adopts the scene life cycle, which the iOS 27 SDK requires at launch', () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
+  test('declares only the permissions of Save Image and of the development client', () => {
+    const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+    expect(new Set(usageKeys)).toEqual(
+      new Set(['NSPhotoLibraryAddUsageDescription', 'NSLocalNetworkUsageDescription']),
+    );
   });
 
   test('opens GPX, TCX and FIT files', () => {
