@@ -1,6 +1,7 @@
 import { MapView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 import { computeScenarioDetail } from '@dev/fixtures/route-detail';
 
@@ -68,9 +69,25 @@ test('keeps a loaded style when a tile fails', async () => {
   expect(map.props.styleJSON).toBeUndefined();
 });
 
+test('fits the camera to the route again when the style has loaded', async () => {
+  const { updateCameraStop } = NativeModules.RNMBXCameraModule;
+  const { emitEvents } = await renderMap();
+  updateCameraStop.mockClear();
+
+  await emitEvents('didFinishLoadingStyle');
+
+  const { features } = JSON.parse(updateCameraStop.mock.lastCall[1].bounds);
+  expect(features.map(({ geometry }) => geometry.coordinates)).toEqual([
+    windMap.bounds.ne,
+    windMap.bounds.sw,
+  ]);
+});
+
 describe('onSnapshot', () => {
+  const SNAPSHOT_URI = 'data:image/png;base64,AAAA';
+
   beforeEach(() => {
-    takeSnap.mockResolvedValue('file:///map.png');
+    takeSnap.mockResolvedValue(SNAPSHOT_URI);
   });
 
   test('receives the URI once, when the map is idle', async () => {
@@ -78,7 +95,15 @@ describe('onSnapshot', () => {
 
     await emitEvents('didFinishLoadingStyle', 'mapIdle', 'mapIdle');
 
-    expect(onSnapshot.mock.calls).toEqual([['file:///map.png']]);
+    expect(onSnapshot.mock.calls).toEqual([[SNAPSHOT_URI]]);
+  });
+
+  test('leaves no image of the route on disk', async () => {
+    const { emitEvents } = await renderMap();
+
+    await emitEvents('didFinishLoadingStyle', 'mapIdle');
+
+    expect(takeSnap).toHaveBeenLastCalledWith(false);
   });
 
   test('receives null when a tile fails', async () => {

@@ -21,6 +21,7 @@ export function createMapboxRouteMap(accessToken: string): ComponentType<RouteMa
     const { isSuccess } = useQuery({
       queryKey: ['mapbox-initialization'],
       queryFn: () => initializeMapbox(accessToken),
+      gcTime: Infinity,
     });
     // The key gives a style that failed offline another attempt on reconnection.
     return isSuccess && <MapboxMap key={String(isOnline)} {...props} />;

@@ -1,4 +1,5 @@
-import { Camera, MapView, StyleURL } from '@rnmapbox/maps';
+import { Camera, type CameraStop, MapView, StyleURL } from '@rnmapbox/maps';
+import { useRef } from 'react';
 
 import type { RouteMapProps } from '@/domain/wind-map/wind-map';
 
@@ -24,9 +25,19 @@ function createBlankStyle(color: string): string {
 
 export function MapboxMap({ windMap, isInteractive = false, onSnapshot }: RouteMapProps) {
   const { colors, scheme } = useTheme();
-  const { hasStyleFailed, mapProps } = useMapLoading(onSnapshot);
+  const cameraRef = useRef<Camera>(null);
+  const camera: CameraStop = {
+    bounds: windMap.bounds,
+    padding: CAMERA_PADDING,
+    animationMode: 'none',
+    animationDuration: 0,
+  };
+  const { hasStyleFailed, mapProps } = useMapLoading({
+    onSnapshot,
+    // Android loses the initial latitude with an uncached style: rnmapbox/maps#4273.
+    onStyleLoad: () => cameraRef.current?.setCamera(camera),
+  });
   const styleUrl = scheme === 'dark' ? StyleURL.Dark : StyleURL.Light;
-  const camera = { bounds: windMap.bounds, padding: CAMERA_PADDING };
   return (
     <MapView
       {...mapProps}
@@ -42,13 +53,7 @@ export function MapboxMap({ windMap, isInteractive = false, onSnapshot }: RouteM
       // An Android SurfaceView ignores its parent's rounded corners and lags behind a scroll.
       surfaceView={false}
     >
-      <Camera
-        {...camera}
-        defaultSettings={camera}
-        animationMode="none"
-        animationDuration={0}
-        maxZoomLevel={MAX_ZOOM_LEVEL}
-      />
+      <Camera {...camera} ref={cameraRef} defaultSettings={camera} maxZoomLevel={MAX_ZOOM_LEVEL} />
       <MapboxTrackLayers windMap={windMap} />
       <MapboxMarkerLayers markers={windMap.markers} />
     </MapView>

@@ -6,8 +6,12 @@ import type { RouteMapProps } from '@/domain/wind-map/wind-map';
 /** On a stalled connection Mapbox reports neither success nor an error. */
 export const MAP_LOAD_TIMEOUT_MILLISECONDS = 8000;
 
+interface MapLoadingCallbacks extends Pick<RouteMapProps, 'onSnapshot'> {
+  onStyleLoad: () => void;
+}
+
 /** Follows a map's load events, to detect a failed style and to settle `onSnapshot` once. */
-export function useMapLoading(onSnapshot: RouteMapProps['onSnapshot']) {
+export function useMapLoading({ onSnapshot, onStyleLoad }: MapLoadingCallbacks) {
   const mapRef = useRef<MapView>(null);
   const isStyleLoadedRef = useRef(false);
   const isSnapshotSettledRef = useRef(false);
@@ -35,11 +39,13 @@ export function useMapLoading(onSnapshot: RouteMapProps['onSnapshot']) {
     onMapLoadingError: handleFailure,
     onDidFinishLoadingStyle: () => {
       isStyleLoadedRef.current = true;
+      onStyleLoad();
     },
     // Neither native view emits onDidFinishRenderingMapFully.
     onMapIdle: () => {
       if (!onSnapshot || !isStyleLoadedRef.current || isSnapshotSettledRef.current) return;
-      mapRef.current?.takeSnap(true).then(settleSnapshot, () => settleSnapshot(null));
+      // A data URI. With `writeToDisk`, iOS leaves each snapshot in the backed-up Documents directory.
+      mapRef.current?.takeSnap(false).then(settleSnapshot, () => settleSnapshot(null));
     },
   };
   return { hasStyleFailed, mapProps };
