@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 
+import { DEFAULT_RIDER_PROFILE } from '@/domain/pacing/rider-profile';
 import { generateGeometry } from '@dev/fixtures/tracks';
 
 import { launchApp, pressButton, returnToForeground } from '../support/launch-app';
@@ -61,6 +62,65 @@ describe('Home', () => {
     act(() => screen.getByTestId('home-list').props.refreshControl.props.onRefresh());
 
     expect(await findButton(/^North road, Today 10:00, score 90/)).toBeOnTheScreen();
+  });
+
+  test('a new forecast moves the best ride', async () => {
+    const { phone } = await launchWithRoute();
+    await findButton(/^Best ride this week: North road, Today 10:00/);
+
+    phone.forecastClient.setWeather(rainExceptWednesday);
+    phone.clock.advanceBy(2 * millisecondsInHour);
+    await returnToForeground();
+
+    expect(await findButton(/^Best ride this week: North road, Tomorrow 14:00/)).toBeOnTheScreen();
+  });
+
+  test('the best ride never keeps the score of the other direction', async () => {
+    // 5 m/s at 10 m is 13.7 km/h at rider height, which removes 21 points as a headwind.
+    const { phone, route } = await launchWithRoute({ weather: { windMs: 5, windDirDeg: 180 } });
+    await findButton(/^Best ride this week: .*score 100/);
+
+    await act(() =>
+      phone.storage.routes.updateRoute(route.id, { name: 'South road', isReversed: true }),
+    );
+
+    expect(await findButton(/^Best ride this week: South road/)).toHaveAccessibleName(/score 79/);
+  });
+
+  test('a change of profile scores the chips again', async () => {
+    const { phone } = await launchWithRoute({ weather: { precipMm: 2 } });
+    await findButton(/^North road, Today 10:00, score 90/);
+
+    // 20 km now takes 2 h, which is 4 mm of rain and 20 points.
+    const profile = { ...DEFAULT_RIDER_PROFILE, flatSpeedKmh: 10 };
+    await act(() => phone.storage.settings.updateValue((settings) => ({ ...settings, profile })));
+
+    expect(await findButton(/^North road, Today 10:00, score 80/)).toBeOnTheScreen();
+  });
+
+  test('the chips move on to a new day while offline', async () => {
+    const { phone } = await launchWithRoute();
+    await findButton(/^North road, Thursday 06:00/);
+    act(() => phone.networkMonitor.setIsOnline(false));
+
+    phone.clock.advanceBy(24 * millisecondsInHour);
+    await returnToForeground();
+
+    expect(await findButton(/^North road, Friday 06:00/)).toBeOnTheScreen();
+  });
+
+  test('a route with a damaged track costs only itself', async () => {
+    const phone = await createTestPhone();
+    const geometry = generateGeometry({ distanceM: 20_000 });
+    await phone.storage.routes.addRoute({ name: 'Damaged', geometry });
+    phone.fileStore.entries.clear();
+    await phone.storage.routes.addRoute({ name: 'North road', geometry });
+    launchApp(phone);
+
+    await findButton(/^Best ride this week: North road/);
+
+    expect(await screen.findByText('This route can’t be read')).toBeOnTheScreen();
+    expect(screen.queryByText('Couldn’t update')).toBeNull();
   });
 
   test('the card says so when every start is flagged', async () => {

@@ -38,9 +38,6 @@ export interface Adapters extends StorageDependencies {
   SymbolView: ComponentType<SymbolViewProps>;
 }
 
-/** One route for a visible row and one for the best ride, which bounds the tracks in memory. */
-const CONCURRENT_SCORING_COUNT = 2;
-
 export function createServices(adapters: Adapters) {
   const storage = createStorage(adapters);
   return {
@@ -48,7 +45,6 @@ export function createServices(adapters: Adapters) {
     ...createPlatformServices({ ...adapters, storage }),
     storage,
     forecastRefresher: createForecastRefresher(storage, adapters.forecastClient),
-    enqueueScoring: pLimit(CONCURRENT_SCORING_COUNT),
     // One route at a time for each priority, which bounds the tracks in memory.
     scoringQueues: { high: pLimit(1), low: pLimit(1) },
   };

@@ -11,6 +11,7 @@ import type { Services } from '@/services/services';
 
 import { RIDES_QUERY_KEY } from '../routes/use-rides';
 import { ROUTES_QUERY_KEY } from '../routes/use-routes';
+import { invalidateScores } from '../scores/use-scores-key';
 import { SETTINGS_QUERY_KEY } from '../settings/use-settings';
 import { useServices } from '../use-services';
 
@@ -33,6 +34,7 @@ function subscribeToChanges(queryClient: QueryClient, { storage, networkMonitor 
     networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
     storage.routes.subscribe(() => invalidate(ROUTES_QUERY_KEY)),
     storage.rides.subscribe(() => invalidate(RIDES_QUERY_KEY)),
+    storage.forecasts.subscribe((routeId) => void invalidateScores(queryClient, routeId)),
     storage.settings.subscribe(() => invalidate(SETTINGS_QUERY_KEY)),
   ];
   return () => {

@@ -1,5 +1,7 @@
 import type { IncrementalTask } from '@/domain/incremental-task';
+import type { Route } from '@/domain/library/route';
 import type { StoredRouteInputs } from '@/domain/library/route-inputs';
+import type { RiderProfile } from '@/domain/pacing/rider-profile';
 import type { Recording } from '@/domain/ride/recording';
 import { computeReplayPace, type ReplayPace } from '@/domain/ride/replay-pace';
 import type { RouteGeometry } from '@/domain/route/route-geometry';
@@ -15,17 +17,18 @@ function* matchReplayPace(
   return yield* computeReplayPace(geometry, segments, recording);
 }
 
-/** Reads storage only. Null when the route does not exist or its track is not downloaded. */
+/**
+ * Null when `route` is deleted or its track is not downloaded. The rider's choices are arguments,
+ * because those in storage may have changed since the caller built its query key.
+ */
 export async function loadRouteInputs(
   { storage }: Pick<Services, 'storage'>,
-  routeId: string,
-  { priority }: { priority?: TaskPriority } = {},
+  { id, pacingRideId, plannedStops, isReversed }: Route,
+  profile: RiderProfile,
+  priority?: TaskPriority,
 ): Promise<StoredRouteInputs | null> {
-  const route = await storage.routes.getRecord(routeId);
-  const geometry = await storage.routes.readTrack(routeId);
-  if (!route || !geometry) return null;
-  const { pacingRideId, plannedStops, isReversed } = route;
-  const { profile } = await storage.settings.readValue();
+  const geometry = await storage.routes.readTrack(id);
+  if (!geometry) return null;
   // An unreadable ride costs the replay, not the route.
   const recording =
     pacingRideId === null ? null : await storage.rides.readTrack(pacingRideId).catch(() => null);
@@ -33,7 +36,7 @@ export async function loadRouteInputs(
     recording && (await runInSlices(matchReplayPace(geometry, recording), { priority }));
   return {
     geometry,
-    forecast: await storage.forecasts.readForecast(routeId, priority),
+    forecast: await storage.forecasts.readForecast(id, priority),
     profile,
     plannedStops,
     isReversed,

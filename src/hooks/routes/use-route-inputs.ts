@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Route } from '@/domain/library/route';
@@ -10,6 +10,7 @@ import { useRouteInputsKey } from './use-route-inputs-key';
 import { useTrackDownloads } from './use-track-downloads';
 import { useUpdateRoute } from './use-update-route';
 import { type ForecastRefresh, useForecastRefresh } from '../forecast/use-forecast-refresh';
+import { useSettings } from '../settings/use-settings';
 import { useServices } from '../use-services';
 
 export interface ReadyRouteInputs {
@@ -29,12 +30,14 @@ export type RouteInputsState =
 
 function useStoredInputs(routeId: string, route: Route | null | undefined) {
   const services = useServices();
+  const { profile } = useSettings();
   const getInputsKey = useRouteInputsKey();
   const inputsKey = route && getInputsKey(route);
   return useQuery({
     queryKey: ['route-inputs', routeId, inputsKey],
-    queryFn: async () => ({ inputsKey, inputs: await loadRouteInputs(services, routeId) }),
-    enabled: Boolean(route?.track),
+    queryFn: route?.track
+      ? async () => ({ inputsKey, inputs: await loadRouteInputs(services, route, profile) })
+      : skipToken,
     // The screen keeps its content while a new forecast or a changed stop is read.
     placeholderData: (data, query) => (query?.queryKey[1] === routeId ? data : undefined),
     // Tracks and forecasts are large, so they stay in memory only while a screen shows them.

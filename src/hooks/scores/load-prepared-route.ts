@@ -1,5 +1,7 @@
+import type { Route } from '@/domain/library/route';
 import { prepareRoute } from '@/domain/pacing/prepare-route';
 import type { PreparedRoute } from '@/domain/pacing/prepared-route';
+import type { RiderProfile } from '@/domain/pacing/rider-profile';
 import { runInSlices, type SchedulingOptions } from '@/services/scheduling/run-in-slices';
 import type { Services } from '@/services/services';
 
@@ -8,10 +10,10 @@ import { loadRouteInputs } from '../routes/load-route-inputs';
 /** Null when the route has no stored track or no stored forecast. */
 export async function loadPreparedRoute(
   services: Pick<Services, 'storage'>,
-  routeId: string,
+  route: Route,
+  profile: RiderProfile,
   options: SchedulingOptions,
 ): Promise<PreparedRoute | null> {
-  const inputs = await loadRouteInputs(services, routeId, options);
-  if (!inputs?.forecast) return null;
-  return runInSlices(prepareRoute({ ...inputs, forecast: inputs.forecast }), options);
+  const inputs = await loadRouteInputs(services, route, profile, options.priority);
+  return inputs?.forecast ? runInSlices(prepareRoute(inputs), options) : null;
 }

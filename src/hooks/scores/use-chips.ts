@@ -14,16 +14,11 @@ const CHIP_DAY_COUNT = 3;
 export function useChips(route: Route, timeZone: string) {
   const now = useNow();
   const { ridingHours } = useSettings();
-  const buildScoresQuery = useScoresQuery();
+  const buildScoresQuery = useScoresQuery('high');
   const starts = listWeekDays(now, timeZone)
     .slice(0, CHIP_DAY_COUNT)
     .flatMap((day) => day.starts);
-  const { data: summaries = [], status } = useQuery({
-    ...buildScoresQuery(route, starts, 'high'),
-    // Chips stay while a new forecast is scored, but a recycled row must not show another route's.
-    placeholderData: (data, query) =>
-      query?.queryKey[1] === route.id && data?.length ? data : undefined,
-  });
+  const { data: summaries = [], status } = useQuery(buildScoresQuery(route, starts));
   return {
     status,
     chips: selectChips({ distanceM: route.distanceM, timeZone, summaries }, { now, ridingHours }),

@@ -6,25 +6,23 @@ import { buildEvaluation } from '@/domain/verdict/evaluate-start';
 import { runInSlices } from '@/services/scheduling/run-in-slices';
 
 import { loadPreparedRoute } from './load-prepared-route';
-import { useRouteInputsKey } from '../routes/use-route-inputs-key';
+import { useScoresKey } from './use-scores-key';
+import { useSettings } from '../settings/use-settings';
 import { useServices } from '../use-services';
 
 /** The verdict and the drawing of one start, for Home's hero. */
 export function useRidePreview(route: Route, startAt: number) {
   const services = useServices();
-  const getInputsKey = useRouteInputsKey();
+  const { profile } = useSettings();
+  const getScoresKey = useScoresKey();
   return useQuery({
-    queryKey: ['ride-preview', route.id, getInputsKey(route), startAt],
+    queryKey: [...getScoresKey(route), { previewStartAt: startAt }],
     queryFn: async ({ signal }) => {
-      const preparedRoute = await loadPreparedRoute(services, route.id, { signal });
-      const evaluation =
-        preparedRoute && (await runInSlices(buildEvaluation(preparedRoute, startAt), { signal }));
-      return (
-        evaluation && {
-          verdict: evaluation.verdict,
-          scene: buildRideScene(preparedRoute, evaluation),
-        }
-      );
+      const prepared = await loadPreparedRoute(services, route, profile, { signal });
+      if (!prepared) return null;
+      const evaluation = await runInSlices(buildEvaluation(prepared, startAt), { signal });
+      if (!evaluation) return null;
+      return { verdict: evaluation.verdict, scene: buildRideScene(prepared, evaluation) };
     },
     structuralSharing: false,
   });

@@ -3,49 +3,41 @@ import { compareStarts } from '@/domain/schedule/best-start';
 import { getInstant, getLocalTime } from '@/domain/schedule/local-time';
 import type { StartSummary } from '@/domain/verdict/verdict';
 
-import { useScoresByRoute } from './use-scores-by-route';
+import { useScoredRoutes } from './use-scored-routes';
 import { useRegion } from '../units/use-region';
 
 interface RankedRoute {
   route: Route;
-  summary: StartSummary | null;
+  /** Null when no forecast covers the ride. Undefined while the route is being scored. */
+  summary: StartSummary | null | undefined;
 }
 
 function compareRankedRoutes(first: RankedRoute, second: RankedRoute): number {
-  if (first.summary && second.summary)
-    return (
-      compareStarts(first.summary, second.summary) || second.route.distanceM - first.route.distanceM
-    );
-  return Number(first.summary === null) - Number(second.summary === null);
+  if (!first.summary || !second.summary) return Number(!first.summary) - Number(!second.summary);
+  return (
+    compareStarts(first.summary, second.summary) || second.route.distanceM - first.route.distanceM
+  );
 }
 
 /**
  * Ranks `routes`, best first, for the day and clock time that `startAt` has on the phone.
- * Undefined without a start and until the routes are scored.
+ * Undefined without a start and until the first route is scored.
  */
 export function useStartRanking(
   routes: Route[],
   startAt: number | null,
 ): RankedRoute[] | undefined {
   const { timeZone: phoneTimeZone } = useRegion();
-  const listStarts = (timeZone: string | null) =>
-    startAt === null || timeZone === null
-      ? []
-      : [getInstant(getLocalTime(startAt, phoneTimeZone), timeZone)];
-  const { summariesByRouteId, isScoring } = useScoresByRoute(
-    startAt === null ? [] : routes,
-    listStarts,
+  const scoredRoutes = useScoredRoutes(startAt === null ? [] : routes, (timeZone) =>
+    startAt === null ? [] : [getInstant(getLocalTime(startAt, phoneTimeZone), timeZone)],
   );
-  if (startAt === null) return undefined;
+  const isAllPending = scoredRoutes.length > 0 && scoredRoutes.every(({ isPending }) => isPending);
+  if (startAt === null || isAllPending) return undefined;
 
-  const rankedRoutes = routes.map((route) => {
-    const [routeStartAt] = listStarts(route.timeZone);
-    const summaries = summariesByRouteId.get(route.id) ?? [];
-    return {
-      route,
-      summary: summaries.find((summary) => summary.startAt === routeStartAt) ?? null,
-    };
-  });
-  if (isScoring && rankedRoutes.every(({ summary }) => summary === null)) return undefined;
-  return rankedRoutes.sort(compareRankedRoutes);
+  return routes
+    .map((route) => {
+      const scored = scoredRoutes.find(({ record }) => record === route);
+      return { route, summary: scored?.isPending ? undefined : (scored?.summaries[0] ?? null) };
+    })
+    .sort(compareRankedRoutes);
 }

@@ -22,9 +22,7 @@ export function useWeekScores({ route, inputs, inputsKey }: ReadyRouteInputs, no
   const { forecast, geometry } = inputs;
   const { data: preparedRoute } = useQuery({
     queryKey: ['prepared-route', route.id, inputsKey],
-    queryFn: forecast
-      ? ({ signal }) => runInSlices(prepareRoute({ ...inputs, forecast }), { signal })
-      : skipToken,
+    queryFn: forecast ? ({ signal }) => runInSlices(prepareRoute(inputs), { signal }) : skipToken,
     gcTime: 0,
     structuralSharing: false,
     throwOnError: true,

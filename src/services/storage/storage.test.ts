@@ -142,14 +142,14 @@ describe('settings', () => {
   });
 });
 
-describe('unreadable settings', () => {
-  async function overwriteUnreadableSettings() {
-    const testStorage = createTestStorage();
-    testStorage.keyValueStore.entries.set('settings', '{');
-    await testStorage.storage.settings.updateValue((settings) => settings);
-    return testStorage;
-  }
+async function overwriteUnreadableSettings() {
+  const testStorage = createTestStorage();
+  testStorage.keyValueStore.entries.set('settings', '{');
+  await testStorage.storage.settings.updateValue((settings) => settings);
+  return testStorage;
+}
 
+describe('unreadable settings', () => {
   test('are replaced by the defaults', async () => {
     const { storage } = await overwriteUnreadableSettings();
 
