@@ -2,6 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import { Client, DatabaseError } from 'pg';
 import type { DestinationStream } from 'pino';
+import { z } from 'zod';
 
 import { createApplication } from '../../server/src/application.ts';
 import type { Clock } from '../../server/src/clock.ts';
@@ -17,9 +18,15 @@ interface DevServerOptions {
   logDestination?: DestinationStream;
 }
 
+/** A failed migration, whose PostgreSQL error is wrapped by TypeORM and then by the server. */
+const migrationErrorSchema = z.object({
+  cause: z.object({ driverError: z.instanceof(DatabaseError) }),
+});
+
 function explainStartupError(error: unknown, databaseUrl: string): never {
-  if (!(error instanceof Error && error.cause instanceof DatabaseError)) throw error;
-  throw new SetupError(describeDatabaseError(error.cause, new Client(databaseUrl)));
+  const { data } = migrationErrorSchema.safeParse(error);
+  if (!data) throw error;
+  throw new SetupError(describeDatabaseError(data.cause.driverError, new Client(databaseUrl)));
 }
 
 /** The server's development entry: the production application, plus CORS for the browser preview. */

@@ -1,5 +1,5 @@
 import type { Location } from '@ridevane/api-schema/forecast';
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { postForecastBody, postLocations } from '@dev/server/forecast-requests';
@@ -64,7 +64,7 @@ test('a cache hit is not charged', async () => {
 test('retries during a provider outage do not exhaust the quota', async () => {
   const { postFrom, weather } = await startBackendWithQuota(30);
   weather.behavior.scenario = 'outage';
-  for (const _attempt of range(3)) await postFrom(ADDRESS, UTRECHT);
+  for (let attempt = 0; attempt < 3; attempt++) await postFrom(ADDRESS, UTRECHT);
   weather.behavior.scenario = 'calm';
   expect(await postFrom(ADDRESS, UTRECHT)).toHaveProperty('status', 200);
 });
