@@ -84,7 +84,11 @@ test('overshoes are not carried from a mild start', () => {
   expect(planStretches({ apparentC: 12 }, { apparentC: 2 }).carried).not.toContain('overshoes');
 });
 
-test('a cold start to a mild day covers the whole leg', () => {
-  const { wornAtStart } = planStretches({ apparentC: 2 }, { apparentC: 17 });
-  expect(intersection(GARMENTS_BY_BODY_PART.legs, wornAtStart)).toEqual(['shorts', 'leg-warmers']);
+test.each([
+  ['legs', ['shorts', 'leg-warmers']],
+  ['feet', ['wool-socks']],
+  ['hands', ['long-gloves']],
+] as const)('a cold start to a mild day dresses the %s in %j', (bodyPart, expected) => {
+  const { wornAtStart } = planStretches({ apparentC: 7 }, { apparentC: 17 });
+  expect(intersection(GARMENTS_BY_BODY_PART[bodyPart], wornAtStart)).toEqual(expected);
 });

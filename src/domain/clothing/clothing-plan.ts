@@ -3,14 +3,14 @@ import { difference, uniq } from 'es-toolkit';
 import { type BandChange, findBandChanges } from './band-changes';
 import { CLOTHING_BANDS, type ClothingBand } from './clothing-band';
 import { isRaining } from './felt-temperature';
-import { BASE_OUTFITS, type Garment, POCKET_LAYERS } from './garments';
+import { BASE_OUTFITS, COLD_START_SUBSTITUTES, type Garment, POCKET_LAYERS } from './garments';
 import { type IncrementalTask, runToCompletion } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
 const SHOWER_PROBABILITY_PERCENT = 50;
 const OVERSHOES_BAND = 1;
-const LEG_WARMERS_BAND = 2;
+const COLD_START_BAND = 2;
 
 export interface LayerChange {
   action: 'add' | 'remove';
@@ -41,10 +41,12 @@ function listGarments(band: ClothingBand, { startBand, warmestBand, hasWaterproo
     .filter((garment) => garment !== 'overshoes' || startBand <= OVERSHOES_BAND)
     // A waterproof also stops the wind, so one jacket is enough.
     .map((garment) => (garment === 'wind-jacket' && hasWaterproof ? 'waterproof' : garment));
-  // Knee warmers leave the shins bare, which is too little for a start under 10 °C.
-  return uniq([...BASE_OUTFITS[warmestBand], ...layers]).map((garment) =>
-    garment === 'knee-warmers' && startBand <= LEG_WARMERS_BAND ? 'leg-warmers' : garment,
+  const garments = uniq([...BASE_OUTFITS[warmestBand], ...layers]).filter(
+    (garment) => garment !== 'mitts' || !layers.includes('long-gloves'),
   );
+  return startBand <= COLD_START_BAND
+    ? garments.map((garment) => COLD_START_SUBSTITUTES[garment] ?? garment)
+    : garments;
 }
 
 export function* buildClothingPlan(

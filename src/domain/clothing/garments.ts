@@ -88,3 +88,9 @@ export const POCKET_LAYERS: Record<ClothingBand, Garment[]> = {
   4: ['arm-warmers'],
   5: [],
 };
+
+/** For a ride that starts under 10 °C and turns mild. */
+export const COLD_START_SUBSTITUTES: Partial<Record<Garment, Garment>> = {
+  'knee-warmers': 'leg-warmers',
+  'light-socks': 'wool-socks',
+};

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { createPolygonGeometry } from '@dev/fixtures/polygon-geometry';
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
 import { generateGeometry } from '@dev/fixtures/tracks';
 
@@ -31,4 +32,10 @@ test('a commute lists its start, its arrival and departure at work, and its fini
     },
     { kind: 'finish', atM: 36_000, arrival: matchEvent('15:40', 16), departure: null },
   ]);
+});
+
+test('a U-turn in the last 100 m does not decide the wind at the finish', () => {
+  const geometry = createPolygonGeometry([0, 0], [0, 5000], [0, 4900]);
+  const evaluation = evaluateScenario({ geometry, weather: { windMs: 5, windDirDeg: 0 } });
+  expect(buildTimetable(evaluation).at(-1)?.arrival?.wind.kind).toBe('headwind');
 });

@@ -1,11 +1,17 @@
-import type { RideEvaluation } from './verdict';
+import { measureHalfWind } from './half-wind';
+import type { HalfWind, RideEvaluation } from './verdict';
 import type { PassageStop } from '../pacing/passage-plan';
 import type { SegmentConditions } from '../pacing/segment-conditions';
+
+/** One segment can be a driveway or a car park, whose heading says nothing about the road. */
+export const EVENT_WIND_SEGMENT_COUNT = 10;
 
 export interface TimetableEvent {
   time: number;
   /** Those of the segment on which the rider arrives or leaves. */
   conditions: SegmentConditions;
+  /** Over the kilometre before an arrival or after a departure. */
+  wind: HalfWind;
 }
 
 export interface TimetableRow {
@@ -18,18 +24,29 @@ export interface TimetableRow {
   stop: PassageStop | null;
 }
 
-function createEvent(time: number, conditions?: SegmentConditions): TimetableEvent | null {
-  return conditions ? { time, conditions } : null;
+function createEvent(time: number, stretch: SegmentConditions[], conditions?: SegmentConditions) {
+  return conditions ? { time, conditions, wind: measureHalfWind(stretch) } : null;
+}
+
+/** `index` is that of the segment after the arrival. */
+function createArrival(time: number, ride: SegmentConditions[], index: number) {
+  const stretch = ride.slice(Math.max(0, index - EVENT_WIND_SEGMENT_COUNT), index);
+  return createEvent(time, stretch, stretch.at(-1));
+}
+
+function createDeparture(time: number, ride: SegmentConditions[], index: number) {
+  const stretch = ride.slice(index, index + EVENT_WIND_SEGMENT_COUNT);
+  return createEvent(time, stretch, stretch[0]);
 }
 
 export function buildTimetable({ verdict, conditions, stops }: RideEvaluation): TimetableRow[] {
-  const departure = createEvent(verdict.startAt, conditions[0]);
-  const arrival = createEvent(verdict.finishAt, conditions.at(-1));
+  const departure = createDeparture(verdict.startAt, conditions, 0);
+  const arrival = createArrival(verdict.finishAt, conditions, conditions.length);
   const stopRows = stops.map<TimetableRow>((stop) => ({
     kind: 'stop',
     atM: stop.atM,
-    arrival: createEvent(stop.arrivalAt, conditions[stop.segmentIndex - 1]),
-    departure: createEvent(stop.departureAt, conditions[stop.segmentIndex]),
+    arrival: createArrival(stop.arrivalAt, conditions, stop.segmentIndex),
+    departure: createDeparture(stop.departureAt, conditions, stop.segmentIndex),
     stop,
   }));
   return [

@@ -7,6 +7,7 @@ import { describeDeduction } from './deduction-text';
 
 test.each([
   ['Wind', 'Headwind averages 17 mph over the whole route.', { weather: { windMs: 10 } }],
+  ['Wind', 'Headwind averages under 1 mph over the whole route.', { weather: { windMs: 0.2 } }],
   ['Gusts', 'The strongest reaches 29 mph.', { weather: { gustMs: 13 } }],
   ['Rain', '0.1 in expected on the ride.', { weather: { precipMm: 2.54, precipProb: null } }],
   [

@@ -6,6 +6,7 @@ import { formatDuration } from '../format-time';
 import { formatApparentRange, formatTemperatureRange } from './phrases';
 import { nameChance } from './rain-phrase';
 import { formatRain, formatSpeedMs } from '../units/format-measurement';
+import { getSpeedMsScale } from '../units/unit-scales';
 
 const FACTOR_TITLES: Record<DeductionFactor, string> = {
   wind: 'Wind',
@@ -15,6 +16,13 @@ const FACTOR_TITLES: Record<DeductionFactor, string> = {
   dark: 'Darkness',
   certainty: 'Forecast certainty',
 };
+
+function explainWind({ meanHeadwindMs }: RideFigures, units: Units): string {
+  const { fromMetric, symbol } = getSpeedMsScale(units);
+  const speed =
+    fromMetric(meanHeadwindMs) < 1 ? `under 1 ${symbol}` : formatSpeedMs(meanHeadwindMs, units);
+  return `Headwind averages ${speed} over the whole route.`;
+}
 
 function explainRain({ expectedRainMm, maxPrecipProb }: RideFigures, units: Units): string {
   const amount = `${formatRain(expectedRainMm, units)} expected on the ride`;
@@ -27,7 +35,7 @@ function explainRain({ expectedRainMm, maxPrecipProb }: RideFigures, units: Unit
 function explainFactor(factor: DeductionFactor, figures: RideFigures, units: Units): string {
   switch (factor) {
     case 'wind':
-      return `Headwind averages ${formatSpeedMs(figures.meanHeadwindMs, units)} over the whole route.`;
+      return explainWind(figures, units);
     case 'gust':
       return `The strongest reaches ${formatSpeedMs(figures.maxGustMs, units)}.`;
     case 'rain':
