@@ -80,7 +80,7 @@ test('a failure to share is shown', async () => {
 
   await pressButton('Share image');
 
-  expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t share the image/)).toBeOnTheScreen();
 });
 
 test('the poster of a platform route has a wind strip, and no map or name', async () => {

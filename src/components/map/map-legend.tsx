@@ -25,7 +25,7 @@ export function MapLegend({ windMap, children }: { windMap: WindMap; children?: 
     <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1.5 px-4 py-3">
       <LineLegendItem label="Headwind" stroke={colors.headwind} />
       <LineLegendItem label="Tailwind" stroke={colors.tailwind} />
-      <LineLegendItem label="Neither" stroke={colors.neutralWind} />
+      <LineLegendItem label="Side or calm" stroke={colors.neutralWind} />
       {windMap.crosswinds.features.length > 0 && (
         <LineLegendItem
           label="Strong crosswind"

@@ -14,7 +14,7 @@ export function LaunchProgress() {
   }, []);
   return (
     <View className="flex-1 justify-center">
-      <LoadingState label="Checking your subscription" />
+      <LoadingState label="Checking your subscription…" />
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { useRideTimeFormatter } from '../route-detail/use-ride-time-formatter';
 import { VerdictSummary } from '../route-detail/verdict-summary';
 import { Text } from '../ui/text';
 
+const NO_BREAK_SPACE = '\u00A0';
 const TEXT_ON_SKY = { color: SCENE_COLORS.paper };
 
 interface PosterProps {
@@ -47,7 +48,7 @@ export function Poster({ title, detail: { verdict, scene }, children }: PosterPr
           {/* A date, because "Tomorrow" is wrong by the time that the image is read. */}
           <Text variant="title" style={TEXT_ON_SKY}>
             {formatWeekday(startAt, timeZone, 'short')} {formatDate(startAt, timeZone)},{' '}
-            {formatTime(startAt)}
+            {formatTime(startAt).replace(' ', NO_BREAK_SPACE)}
           </Text>
           <Text variant="smallStrong" style={TEXT_ON_SKY}>
             {facts.join(' · ')}

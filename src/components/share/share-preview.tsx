@@ -36,7 +36,7 @@ export function SharePreview({ route, detail }: { route: Route; detail: RouteDet
           </ThemeScope>
         </View>
       </Card>
-      {isError && <Banner tone="danger" message="The image could not be shared. Try again." />}
+      {isError && <Banner tone="danger" message="Couldn’t share the image. Try again." />}
       <Button
         icon="share"
         label="Share image"

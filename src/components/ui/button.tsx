@@ -22,6 +22,8 @@ interface ButtonProps {
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
   accessibilityLabel?: string;
+  /** Limits the label's growth in a bar of fixed height. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -33,6 +35,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   className,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -53,7 +56,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} />}
-      <Text variant="bodyStrong" color={color} className="shrink text-center">
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

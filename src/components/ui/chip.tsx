@@ -6,6 +6,8 @@ import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
 
+const EQUAL_WIDTH_MAX_FONT_SCALE = 1.4;
+
 interface ChipProps {
   label: string;
   onPress: () => void;
@@ -45,7 +47,12 @@ export function Chip({
       )}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="smallStrong" color={color} className="shrink">
+      <Text
+        variant="smallStrong"
+        color={color}
+        maxFontSizeMultiplier={isEqualWidth ? EQUAL_WIDTH_MAX_FONT_SCALE : undefined}
+        className="shrink"
+      >
         {label}
       </Text>
     </Pressable>

@@ -44,7 +44,7 @@ export const ICON_SYMBOLS = {
   turn: { ios: 'arrow.uturn.left', android: 'u_turn_left' },
   best: { ios: 'star', android: 'star' },
   wind: { ios: 'wind', android: 'air' },
-  gust: { ios: 'tornado', android: 'storm' },
+  gust: { ios: 'tornado', android: 'tornado' },
   rain: { ios: 'cloud.rain', android: 'rainy' },
   temperature: { ios: 'thermometer.medium', android: 'device_thermostat' },
   freeze: { ios: 'snowflake', android: 'ac_unit' },

@@ -4,5 +4,5 @@ import { showToast } from './toast';
 
 /** Opens a web address outside the app. */
 export function openLink(url: string) {
-  openURL(url).catch(() => showToast({ tone: 'danger', message: `Could not open ${url}` }));
+  openURL(url).catch(() => showToast({ tone: 'danger', message: `Couldn’t open ${url}` }));
 }

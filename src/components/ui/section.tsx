@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, action, footnote, children }: SectionProps) {
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">
         <Text variant="heading" role="heading" className="shrink">
           {title}
         </Text>

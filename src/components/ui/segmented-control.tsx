@@ -1,5 +1,5 @@
 import NativeSegmentedControl from '@expo/ui/community/segmented-control';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { playSelectionHaptic } from './haptics';
 import { Text } from './text';
@@ -21,7 +21,7 @@ export function SegmentedControl<Value>({
   onChange,
   isDisabled,
 }: SegmentedControlProps<Value>) {
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   return (
     <View className="gap-1.5">
       <Text variant="label" color="muted">
@@ -32,6 +32,8 @@ export function SegmentedControl<Value>({
         enabled={!isDisabled}
         values={options.map((option) => option.label)}
         selectedIndex={options.findIndex((option) => option.value === value)}
+        // Material would otherwise take the selected segment's colour from the wallpaper.
+        tintColor={Platform.select({ android: colors.warningTint })}
         style={{ minHeight: 44 }}
         onChange={({ nativeEvent }) => {
           const option = options[nativeEvent.selectedSegmentIndex];

@@ -36,7 +36,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center justify-between gap-3 py-2 pl-4 pr-2">
-              <Text variant="heading" role="heading" className="shrink">
+              <Text variant="heading" role="heading" numberOfLines={2} className="shrink">
                 {title}
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />

@@ -32,27 +32,27 @@ export function Stepper({
     onChange(clamp(value + difference, min, max));
   };
   return (
-    <View className="flex-row items-center gap-2">
-      <Text variant="bodyStrong" className="flex-1">
-        {label}
-      </Text>
-      <IconButton
-        isOutlined
-        icon="remove"
-        label={`Decrease ${label}`}
-        isDisabled={isDisabled || value <= min}
-        onPress={() => changeValueBy(-step)}
-      />
-      <Text variant="subheading" aria-live="polite" className="min-w-[88px] text-center">
-        {valueText}
-      </Text>
-      <IconButton
-        isOutlined
-        icon="add"
-        label={`Increase ${label}`}
-        isDisabled={isDisabled || value >= max}
-        onPress={() => changeValueBy(step)}
-      />
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Text variant="bodyStrong">{label}</Text>
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          isOutlined
+          icon="remove"
+          label={`Decrease ${label}`}
+          isDisabled={isDisabled || value <= min}
+          onPress={() => changeValueBy(-step)}
+        />
+        <Text variant="subheading" aria-live="polite" className="min-w-[88px] text-center">
+          {valueText}
+        </Text>
+        <IconButton
+          isOutlined
+          icon="add"
+          label={`Increase ${label}`}
+          isDisabled={isDisabled || value >= max}
+          onPress={() => changeValueBy(step)}
+        />
+      </View>
     </View>
   );
 }

@@ -9,7 +9,7 @@ export function TextLink({ label, url }: { label: string; url: string }) {
     <Pressable
       role="link"
       onPress={() => openLink(url)}
-      className="min-h-11 justify-center self-center px-2 active:opacity-60"
+      className="min-h-11 max-w-full justify-center self-center px-2 py-1 active:opacity-60"
     >
       <Text variant="small" color="muted" className="text-center underline">
         {label}

@@ -27,12 +27,19 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'ink', className, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  className,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
       className={clsx(VARIANTS[variant].className, className)}
-      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? VARIANTS[variant].maxScale}
       style={[{ color: colors[color], fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />
