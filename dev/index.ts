@@ -14,11 +14,13 @@ import { deferStore, prepareInstall } from './entry/prepare-install';
 import { createFakeClock } from './fakes/fake-clock';
 import { SAMPLE_STORE_LISTING } from './fixtures/store-listing';
 import { createPreviewAdapters } from './preview/create-preview-adapters';
+import { suppressClickAfterDrag } from './preview/suppress-click-after-drag';
 
 const options = readDevOptions();
 const { serverPort, entitlement, mapboxToken, now } = options;
 const clock = now === undefined ? systemClock : createFakeClock(now);
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) suppressClickAfterDrag();
 
 // The server runs on the machine that serves this bundle.
 const serverUrl = new URL(

@@ -2,6 +2,7 @@ import type { Adapters } from '@/services/services';
 
 import { previewAuthBrowser } from './preview-auth-browser';
 import { previewImageSharer } from './preview-image-sharer';
+import { previewRegionService } from './preview-region-service';
 import { previewRouteFileSource } from './preview-route-file-source';
 import { PreviewRouteMap } from './preview-route-map';
 import { previewSecureStore } from './preview-secure-store';
@@ -15,6 +16,7 @@ export function createPreviewAdapters(): Partial<Adapters> {
     authBrowser: previewAuthBrowser,
     clearMapCache: () => Promise.resolve(),
     imageSharer: previewImageSharer,
+    regionService: previewRegionService,
     routeFileSource: previewRouteFileSource,
     secureStore: previewSecureStore,
     RouteMap: PreviewRouteMap,
