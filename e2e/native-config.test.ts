@@ -128,6 +128,13 @@ describe('Android', () => {
     expect(listIntentData('VIEW', 'scheme')).toEqual(['ridevane', 'content']);
   });
 
+  test('does not mirror its English screens on a right-to-left phone', () => {
+    expect(config._internal.modResults.android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
   test('keeps its data out of backups and device transfers', () => {
     expect(application.$).toMatchObject({
       'android:allowBackup': 'false',
