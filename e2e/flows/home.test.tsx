@@ -146,6 +146,28 @@ describe('Home', () => {
     expect(screen.getByText('20 km · File · Tokyo time')).toBeOnTheScreen();
   });
 
+  test('the header button opens Import', async () => {
+    const { app } = await launchWithRoute();
+    await findButton(/^Best ride this week/);
+
+    await pressButton('Add a route');
+
+    expect(app.getPathname()).toBe('/import');
+  });
+
+  test('unreadable settings are reported until the rider dismisses the message', async () => {
+    const phone = await createTestPhone();
+    phone.keyValueStore.entries.set('unreadable-settings', '{');
+    launchApp(phone);
+    await screen.findByText('Couldn’t read your settings');
+
+    await pressButton('Dismiss');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Couldn’t read your settings')).not.toBeOnTheScreen(),
+    );
+  });
+
   test('with over 50 routes the card says which it chose from', async () => {
     const phone = await createTestPhone();
     const geometry = generateGeometry({ distanceM: 500 });
@@ -189,6 +211,26 @@ describe('the heatmap', () => {
     expect(
       await screen.findByLabelText('Friday 12:00, score 100, Thunderstorms'),
     ).toBeOnTheScreen();
+  });
+
+  test('explains the mark of a capped deduction in its legend', async () => {
+    await launchHeatmap({ weather: { tempC: 42, apparentC: 42 } });
+
+    expect(await screen.findByText('Very hot')).toBeOnTheScreen();
+    expect(screen.queryByText('Freezing')).not.toBeOnTheScreen();
+  });
+
+  test('dims a start that reaches a stop after its departure time', async () => {
+    const { phone, route } = await launchHeatmap();
+    const departure = { kind: 'clock-time', minuteOfDay: 17.5 * 60 } as const;
+    const plannedStops = [{ id: 'work', location: { kind: 'turn' } as const, departure }];
+
+    await act(() => phone.storage.routes.updateRoute(route.id, { plannedStops }));
+
+    expect(
+      await screen.findByLabelText(/^Friday 18:00, .*too late for your stop/),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Friday 17:00, score 100, Great')).toBeOnTheScreen();
   });
 
   test('marks darkness', async () => {

@@ -1,11 +1,18 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit';
 
 import { US_UNITS } from '@/domain/units/units';
 import { createRouteSummary } from '@dev/fixtures/route-summary';
 import { generateGeometry } from '@dev/fixtures/tracks';
 
-import { advanceTimers, launchApp, pressButton, restartApp } from '../support/launch-app';
+import {
+  advanceTimers,
+  launchApp,
+  pressButton,
+  restartApp,
+  returnToForeground,
+} from '../support/launch-app';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
 
 const ALL_NAMES = ['North road', 'Côte du Sud', 'Club loop'];
@@ -108,6 +115,37 @@ describe('finding a route', () => {
   });
 });
 
+async function launchRanking() {
+  const phone = await launchRoutes();
+  await pressButton('Rank by start');
+  await pressButton('Leave now');
+  await screen.findByText('2 of 3 routes ranked, best first');
+  return phone;
+}
+
+describe('a ranking for "Leave now"', () => {
+  test('shows the finish time of each route', async () => {
+    await launchRanking();
+
+    // 10 km and 20 km at 27 km/h from 09:30.
+    expect(screen.getByText('Finish 09:52')).toBeOnTheScreen();
+    expect(screen.getByText('Finish 10:14')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['remains after 5 minutes', 5 * millisecondsInMinute, '2 of 3 routes ranked, best first'],
+    ['is cleared after 2 hours', 2 * millisecondsInHour, '3 routes'],
+  ])('%s', async (_title, elapsedMilliseconds, expectedText) => {
+    const phone = await launchRanking();
+
+    phone.clock.advanceBy(elapsedMilliseconds);
+    await returnToForeground();
+    await advanceTimers(1000);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('deleting a route', () => {
   test('the swipe button hides it at once and deletes it after the undo period', async () => {
     const phone = await launchRoutes();
@@ -117,6 +155,17 @@ describe('deleting a route', () => {
     await advanceTimers(UNDO_PERIOD_MILLISECONDS);
 
     expect(await listStoredNames(phone)).toEqual(['Côte du Sud', 'Club loop']);
+  });
+
+  test('the toast shortens a long name', async () => {
+    await launchRoutes();
+    const longName = 'a'.repeat(100);
+    await renameRoute('North road', longName);
+    await screen.findByLabelText(`Options for ${longName}`);
+
+    runAccessibilityAction(longName, 'delete');
+
+    expect(await screen.findByText(/^Deleted “a{35}…”$/)).toBeOnTheScreen();
   });
 
   test('Undo keeps it, also after a double tap', async () => {
@@ -179,7 +228,7 @@ describe('renaming a route', () => {
 
     await renameRoute('North road', 'Dyke dash');
 
-    expect(await screen.findByText(/^The name couldn’t be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Couldn’t save the name/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Route name')).toHaveDisplayValue('Dyke dash');
   });
 });

@@ -40,10 +40,12 @@ export const ScoreCell = memo(function ScoreCell({
   const bandColor = colors[summary.band];
   const warningIcon = getWarningIcon(summary);
   // A dimmed cell loses its fill, not its opacity, so that its score keeps its contrast.
-  const textColor = isOutsideRidingHours ? 'muted' : 'onInk';
+  const isDimmed = !isBest && (isOutsideRidingHours || summary.isDepartureMissed);
+  const textColor = isDimmed ? 'muted' : 'onInk';
   const notes = [
     summary.isDark && 'partly in the dark',
     isOutsideRidingHours && 'outside your riding hours',
+    summary.isDepartureMissed && 'too late for your stop',
     isBest && 'best start',
   ];
   return (
@@ -56,9 +58,7 @@ export const ScoreCell = memo(function ScoreCell({
       <View
         className="flex-1 items-center justify-center rounded-md"
         style={[
-          isOutsideRidingHours
-            ? { borderColor: bandColor, borderWidth: 1 }
-            : { backgroundColor: bandColor },
+          isDimmed ? { borderColor: bandColor, borderWidth: 1 } : { backgroundColor: bandColor },
           isBest && { backgroundColor: colors.accent, borderColor: colors.ink, borderWidth: 2 },
         ]}
       >

@@ -1,16 +1,11 @@
 import { View } from 'react-native';
 
+import { getCalendarDate } from '@/domain/schedule/local-time';
 import { isWithinRidingHours } from '@/domain/schedule/riding-hours';
 import { START_HOURS } from '@/domain/schedule/week-starts';
 import type { ScoredDay } from '@/hooks/scores/use-week-scores';
 import { useSettings } from '@/hooks/settings/use-settings';
-import {
-  type ClockFormat,
-  formatDate,
-  formatDayAndTime,
-  formatHour,
-  formatWeekday,
-} from '@/utils/format-time';
+import { type ClockFormat, formatDayAndTime, formatHour, formatWeekday } from '@/utils/format-time';
 import { describeStart } from '@/utils/verdict/start-text';
 
 import { EmptyCell, ScoreCell } from './heatmap-cell';
@@ -27,8 +22,8 @@ export function DayHeadings({ days, timeZone }: { days: ScoredDay[]; timeZone: s
           <Text variant="label" maxFontSizeMultiplier={1.2}>
             {formatWeekday(firstStartAt, timeZone, 'short')}
           </Text>
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.1}>
-            {formatDate(firstStartAt, timeZone)}
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+            {getCalendarDate(epochDay).getDate()}
           </Text>
         </View>
       ))}

@@ -1,10 +1,13 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ScoreBand } from '@/domain/verdict/score-band';
+import type { StartSummary } from '@/domain/verdict/verdict';
 import { useSettings } from '@/hooks/settings/use-settings';
-import { BAND_LABELS, FLAG_LABELS } from '@/utils/verdict/headline';
+import { BAND_LABELS, getHeadline } from '@/utils/verdict/headline';
 
+import { getWarningIcon } from '../score/warning-icon';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import type { IconName } from '../ui/icon-symbols';
@@ -12,29 +15,38 @@ import { Text } from '../ui/text';
 import { useTheme } from '../ui/use-theme';
 
 const BANDS = Object.keys(BAND_LABELS) as ScoreBand[];
-const MARKS: { icon: IconName; label: string }[] = [
-  { icon: 'best', label: 'Best start' },
-  { icon: 'dark', label: 'Lights needed' },
-  { icon: 'gust', label: FLAG_LABELS.gust },
-  { icon: 'freeze', label: FLAG_LABELS.freeze },
-  { icon: 'thunder', label: FLAG_LABELS.thunder },
-  { icon: 'rain', label: 'Very wet' },
-  { icon: 'wind', label: 'Very windy' },
-  { icon: 'sun', label: 'Very hot' },
-];
+
+/** The label of each icon that a cell of `summaries` can carry. */
+function getLabelsByIcon(summaries: StartSummary[]) {
+  const labelsByIcon = new Map<IconName, string>([
+    ['best', 'Best start'],
+    ['dark', 'Lights needed'],
+  ]);
+  for (const summary of summaries) {
+    const icon = getWarningIcon(summary);
+    if (icon && !labelsByIcon.has(icon)) labelsByIcon.set(icon, getHeadline(summary));
+  }
+  return labelsByIcon;
+}
 
 function LegendItem({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5">
       {children}
-      <Text variant="small">{label}</Text>
+      <Text variant="small" className="shrink">
+        {label}
+      </Text>
     </View>
   );
 }
 
-export function HeatmapLegend() {
+export function HeatmapLegend({ summaries }: { summaries: StartSummary[] }) {
   const { colors } = useTheme();
   const { weekdays, weekends } = useSettings().ridingHours;
+  const dimmedLabels = compact([
+    (weekdays ?? weekends) && 'Outside your riding hours',
+    summaries.some(({ isDepartureMissed }) => isDepartureMissed) && 'Too late for your stop',
+  ]);
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row flex-wrap gap-x-3 gap-y-1.5">
@@ -43,14 +55,14 @@ export function HeatmapLegend() {
             <View className="size-4 rounded" style={{ backgroundColor: colors[band] }} />
           </LegendItem>
         ))}
-        {(weekdays ?? weekends) && (
-          <LegendItem label="Outside your riding hours">
+        {dimmedLabels.map((label) => (
+          <LegendItem key={label} label={label}>
             <View className="size-4 rounded border border-muted" />
           </LegendItem>
-        )}
+        ))}
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1.5">
-        {MARKS.map(({ icon, label }) => (
+        {[...getLabelsByIcon(summaries)].map(([icon, label]) => (
           <LegendItem key={icon} label={label}>
             <Icon name={icon} size={16} />
           </LegendItem>

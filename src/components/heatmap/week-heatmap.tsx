@@ -7,13 +7,14 @@ import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';
 import { useWeekScores } from '@/hooks/scores/use-week-scores';
 import { useRegion } from '@/hooks/units/use-region';
 import { useNow } from '@/hooks/use-now';
+import { formatForeignTimeZone } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
 
 import { DayHeadings, HeatmapGrid } from './heatmap-grid';
 import { HeatmapLegend } from './heatmap-legend';
 import { WeatherAttribution } from '../attribution/weather-attribution';
 import { ForecastAgeBanner } from '../forecast/forecast-age-banner';
 import { ForecastUnavailable } from '../forecast/forecast-unavailable';
-import { useForeignTimeZone } from '../route-row/use-foreign-time-zone';
 import { playSelectionHaptic } from '../ui/haptics';
 import { LoadingState } from '../ui/loading-state';
 import { Screen } from '../ui/screen';
@@ -24,9 +25,13 @@ export function WeekHeatmap({ routeInputs }: { routeInputs: ReadyRouteInputs }) 
   const { timeZone } = inputs.geometry;
   const insets = useSafeAreaInsets();
   const now = useNow();
-  const clock = { ...useRegion(), timeZone };
-  const foreignTimeZone = useForeignTimeZone(timeZone);
+  const region = useRegion();
+  const clock = { ...region, timeZone };
+  const foreignTimeZone = formatForeignTimeZone(timeZone, region.timeZone, now);
   const { days, bestStart, hasNoForecast } = useWeekScores(routeInputs, now);
+  const upcomingSummaries = compact(days.flatMap((day) => day.summaries)).filter(
+    ({ startAt }) => startAt >= now,
+  );
 
   const selectStart = (start: number) => {
     playSelectionHaptic();
@@ -56,7 +61,7 @@ export function WeekHeatmap({ routeInputs }: { routeInputs: ReadyRouteInputs }) 
             {route.name}
           </Text>
           <Text variant="small" color="muted">
-            {compact(['Tap a start to see that ride', foreignTimeZone]).join(' · ')}
+            {joinDetails(['Tap a score to start at that time', foreignTimeZone])}
           </Text>
         </View>
       </View>
@@ -71,7 +76,7 @@ export function WeekHeatmap({ routeInputs }: { routeInputs: ReadyRouteInputs }) 
         onSelect={selectStart}
       />
       <View className="p-4">
-        <HeatmapLegend />
+        <HeatmapLegend summaries={upcomingSummaries} />
         <WeatherAttribution />
       </View>
     </ScrollView>

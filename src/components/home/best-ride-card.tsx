@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { Pressable, View } from 'react-native';
 
 import type { Route } from '@/domain/library/route';
@@ -7,7 +6,9 @@ import { useRidePreview } from '@/hooks/scores/use-ride-preview';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
 import { useNow } from '@/hooks/use-now';
-import { formatDayAndTime } from '@/utils/format-time';
+import { formatDayAndTime, formatForeignTimeZone } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { formatDistance } from '@/utils/units/format-measurement';
 import { describeBestRideReason } from '@/utils/verdict/best-ride-reason';
 import { describeStart } from '@/utils/verdict/start-text';
@@ -16,7 +17,6 @@ import { BestRideFrame } from './best-ride-frame';
 import { RideHero } from '../route-art/ride-hero';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../route-art/scene-layout';
 import { openRoute } from '../route-row/open-route';
-import { useForeignTimeZone } from '../route-row/use-foreign-time-zone';
 import { ScoreStrip } from '../score/score-strip';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -32,9 +32,9 @@ export function BestRideCard({ route, summary, progress }: BestRideCardProps) {
   const units = useUnits();
   const region = useRegion();
   const now = useNow();
-  const foreignTimeZone = useForeignTimeZone(route.timeZone);
   const { data: preview } = useRidePreview(route, summary.startAt);
   const clock = { ...region, timeZone: route.timeZone ?? region.timeZone };
+  const foreignTimeZone = formatForeignTimeZone(clock.timeZone, region.timeZone, summary.startAt);
   const reason = preview && describeBestRideReason(preview.verdict, units);
   return (
     <Pressable
@@ -52,13 +52,18 @@ export function BestRideCard({ route, summary, progress }: BestRideCardProps) {
         <ScoreStrip summary={summary} />
         <View className="flex-row items-center gap-2 p-4">
           <View className="flex-1 gap-1">
-            <Text variant="title">{formatDayAndTime(summary.startAt, clock, now)}</Text>
-            <Text variant="bodyStrong" numberOfLines={3}>
-              {compact([route.name, formatDistance(route.distanceM, units), foreignTimeZone]).join(
-                ' · ',
-              )}
+            <Text variant="title">
+              {preventUnitBreaks(formatDayAndTime(summary.startAt, clock, now))}
             </Text>
-            <Text color="muted">{reason ?? ' '}</Text>
+            {foreignTimeZone !== null && (
+              <Text variant="small" color="muted">
+                {foreignTimeZone}
+              </Text>
+            )}
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {joinDetails([route.name, formatDistance(route.distanceM, units)])}
+            </Text>
+            <Text color="muted">{preventUnitBreaks(reason ?? ' ')}</Text>
           </View>
           <Icon name="forward" color="muted" />
         </View>

@@ -8,9 +8,9 @@ import { Text } from '../ui/text';
 export function BestRideFrame({ progress, children }: { progress?: string; children: ReactNode }) {
   return (
     <Card>
-      <View className="flex-row items-center gap-1.5 border-b-keyline border-outline bg-accent px-4 py-2">
+      <View className="flex-row flex-wrap items-center gap-x-1.5 border-b-keyline border-outline bg-accent px-4 py-2">
         <Icon name="best" size={16} color="onInk" />
-        <Text variant="label" color="onInk" role="heading" className="flex-1">
+        <Text variant="label" color="onInk" role="heading" className="grow">
           Best ride this week
         </Text>
         {progress !== undefined && (

@@ -5,7 +5,7 @@ import type { Route } from '@/domain/library/route';
 import type { ForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
 
 import { BestRide } from './best-ride';
-import { ReconnectBanners } from './reconnect-banners';
+import { HomeBanners } from './home-banners';
 import { WeatherAttribution } from '../attribution/weather-attribution';
 import { ForecastAgeBanner } from '../forecast/forecast-age-banner';
 import { Text } from '../ui/text';
@@ -20,7 +20,7 @@ export function HomeHeader({ recentRoutes, routeCount, refresh }: HomeHeaderProp
   return (
     <View className="gap-3 pb-3">
       <ForecastAgeBanner fetchedAt={getOldestFetchedAt(recentRoutes)} refresh={refresh} />
-      <ReconnectBanners />
+      <HomeBanners />
       <View>
         <BestRide routes={recentRoutes} refresh={refresh} />
         {recentRoutes.length > 0 && routeCount > recentRoutes.length && (

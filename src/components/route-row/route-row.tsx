@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
@@ -6,7 +5,11 @@ import { decodeOutline } from '@/domain/library/outline';
 import type { Route } from '@/domain/library/route';
 import type { StartSummary } from '@/domain/verdict/verdict';
 import { useForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
+import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
+import { useNow } from '@/hooks/use-now';
+import { formatForeignTimeZone } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
 import { formatDistance, formatElevation } from '@/utils/units/format-measurement';
 
 import { MissingForecastNote } from './missing-forecast-note';
@@ -15,7 +18,6 @@ import { RowNote } from './row-note';
 import { ScoreChip } from './score-chip';
 import { SOURCE_LABELS } from './source-labels';
 import { UpcomingChips } from './upcoming-chips';
-import { useForeignTimeZone } from './use-foreign-time-zone';
 import { RouteOutline } from '../route-art/route-outline';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
@@ -34,7 +36,7 @@ function RowScores({ route, summary }: RowScoresProps) {
   if (summary === undefined)
     return <UpcomingChips route={route} timeZone={timeZone} refresh={refresh} />;
   if (summary === null) return <MissingForecastNote refresh={refresh} />;
-  return <ScoreChip route={route} timeZone={timeZone} summary={summary} />;
+  return <ScoreChip isRanked route={route} timeZone={timeZone} summary={summary} />;
 }
 
 type RouteRowProps = RowScoresProps &
@@ -44,12 +46,13 @@ type RouteRowProps = RowScoresProps &
 
 export function RouteRow({ route, summary, trailing, ...pressableProps }: RouteRowProps) {
   const units = useUnits();
-  const foreignTimeZone = useForeignTimeZone(route.timeZone);
-  const facts = compact([
+  const region = useRegion();
+  const now = useNow();
+  const details = joinDetails([
     formatDistance(route.distanceM, units),
     route.ascentM !== null && `${formatElevation(route.ascentM, units)} up`,
     SOURCE_LABELS[route.source],
-    foreignTimeZone,
+    route.timeZone && formatForeignTimeZone(route.timeZone, region.timeZone, now),
   ]);
   return (
     <Card>
@@ -68,7 +71,7 @@ export function RouteRow({ route, summary, trailing, ...pressableProps }: RouteR
               {route.name}
             </Text>
             <Text variant="small" color="muted">
-              {facts.join(' · ')}
+              {details}
             </Text>
           </View>
         </Pressable>

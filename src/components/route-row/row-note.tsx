@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 
+import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
 interface RowNoteProps {
@@ -13,8 +14,9 @@ export function RowNote({ text, actionLabel, onPress }: RowNoteProps) {
   return (
     <Pressable
       role={onPress && 'button'}
+      disabled={!onPress}
       onPress={onPress}
-      className="min-h-11 flex-1 flex-row items-center justify-between gap-3 rounded-control bg-inset px-3 active:opacity-60"
+      className="min-h-11 flex-1 flex-row items-center justify-between gap-3 rounded-control bg-inset px-3 py-1.5 active:opacity-60"
     >
       <Text variant="small" color="muted" className="shrink">
         {text}
@@ -24,6 +26,7 @@ export function RowNote({ text, actionLabel, onPress }: RowNoteProps) {
           {actionLabel}
         </Text>
       )}
+      {onPress && actionLabel === undefined && <Icon name="forward" size={16} color="muted" />}
     </Pressable>
   );
 }

@@ -4,7 +4,8 @@ import type { Route } from '@/domain/library/route';
 import type { StartSummary } from '@/domain/verdict/verdict';
 import { useRegion } from '@/hooks/units/use-region';
 import { useNow } from '@/hooks/use-now';
-import { formatDay, formatTime } from '@/utils/format-time';
+import { formatDay, formatRideTime, formatTime } from '@/utils/format-time';
+import { getHeadline } from '@/utils/verdict/headline';
 import { describeStart } from '@/utils/verdict/start-text';
 
 import { openRoute } from './open-route';
@@ -17,27 +18,33 @@ interface ScoreChipProps {
   route: Route;
   timeZone: string;
   summary: StartSummary;
+  /** Every row of a ranking has the same start, so the chip shows its headline and finish instead. */
+  isRanked?: boolean;
 }
 
-export function ScoreChip({ route, timeZone, summary }: ScoreChipProps) {
+export function ScoreChip({ route, timeZone, summary, isRanked }: ScoreChipProps) {
   const { colors } = useTheme();
   const now = useNow();
   const clock = { timeZone, uses24HourClock: useRegion().uses24HourClock };
   const warningIcon = getWarningIcon(summary);
+  const { startAt, finishAt } = summary;
+  const [title, subtitle] = isRanked
+    ? [getHeadline(summary), `Finish ${formatRideTime(finishAt, clock, startAt)}`]
+    : [formatDay(startAt, timeZone, now, 'short'), formatTime(startAt, clock)];
   return (
     <Pressable
       role="button"
       aria-label={`${route.name}, ${describeStart(summary, clock, now)}`}
-      onPress={() => openRoute(route.id, summary.startAt)}
-      className="min-h-11 grow flex-row items-center justify-between gap-1 rounded-control border-keyline border-onInk px-2 active:opacity-60"
+      onPress={() => openRoute(route.id, startAt)}
+      className="min-h-11 grow flex-row items-center justify-between gap-1 rounded-control border-keyline border-onInk px-2 py-1 active:opacity-60"
       style={{ backgroundColor: colors[summary.band] }}
     >
       <View>
         <Text variant="caption" color="onInk" className="font-bold">
-          {formatDay(summary.startAt, timeZone, now, 'short')}
+          {title}
         </Text>
         <Text variant="caption" color="onInk">
-          {formatTime(summary.startAt, clock)}
+          {subtitle}
         </Text>
       </View>
       <Text variant="subheading" color="onInk">

@@ -22,10 +22,7 @@ export function UpcomingChips({ route, timeZone, refresh }: UpcomingChipsProps) 
   if (!hasScoredStart) return <MissingForecastNote refresh={refresh} />;
   if (chips.length === 0)
     return (
-      <RowNote
-        text="Doesn’t fit your riding hours in the next 48 h"
-        onPress={() => openRoute(route.id)}
-      />
+      <RowNote text="No start in 48 h fits your riding hours" onPress={() => openRoute(route.id)} />
     );
   return chips.map((summary) => (
     <ScoreChip key={summary.startAt} route={route} timeZone={timeZone} summary={summary} />

@@ -1,6 +1,6 @@
 import type { QueryStatus } from '@tanstack/react-query';
 
-import { AddRouteCard } from '../home/add-route-card';
+import { AddRouteCard } from './add-route-card';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { LoadingState } from '../ui/loading-state';
@@ -18,7 +18,7 @@ export function EmptyRouteList({ status, onRetry }: EmptyRouteListProps) {
     <EmptyState
       icon="warning"
       title="Couldn’t load your routes"
-      message="They are still on this phone."
+      message="They’re still on this phone."
     >
       <Button label="Try again" onPress={onRetry} />
     </EmptyState>

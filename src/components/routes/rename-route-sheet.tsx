@@ -40,7 +40,7 @@ export function useRenameSheetProps({
         {update.isError && (
           <Banner
             tone="danger"
-            message="The name couldn’t be saved. Free up some space and try again."
+            message="Couldn’t save the name. Free up some space and try again."
           />
         )}
         {isConfirmingDiscard && (

@@ -10,7 +10,7 @@ import { formatDayAndTime } from '@/utils/format-time';
 import { describeDistanceRange } from '@/utils/route-filter/route-filter';
 
 import { RouteFilterSheet } from './route-filter-sheet';
-import { DEFAULT_CRITERIA, type RouteListCriteria } from './use-route-list-items';
+import { DEFAULT_CRITERIA, type RouteListCriteria } from './route-list-criteria';
 import { SOURCE_LABELS } from '../route-row/source-labels';
 import { StartPickerSheet } from '../start-picker/start-picker-sheet';
 import { Chip } from '../ui/chip';

@@ -3,13 +3,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Route } from '@/domain/library/route';
+import { useNow } from '@/hooks/use-now';
+import { formatCount } from '@/utils/format-count';
 
 import { EditableRouteRow } from './editable-route-row';
 import { RouteActionsSheet, type RouteActionsTarget } from './route-actions-sheet';
 import { RouteListControls } from './route-list-controls';
+import { clearExpiredStart, DEFAULT_CRITERIA } from './route-list-criteria';
 import { UnreadableRecordsBanner } from './unreadable-records-banner';
 import { useDeleteWithUndo } from './use-delete-with-undo';
-import { DEFAULT_CRITERIA, useRouteListItems } from './use-route-list-items';
+import { useRouteListItems } from './use-route-list-items';
 import { WeatherAttribution } from '../attribution/weather-attribution';
 import { ForecastAgeBanner } from '../forecast/forecast-age-banner';
 import { Button } from '../ui/button';
@@ -17,7 +20,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Text } from '../ui/text';
 
 function describeCount(shownCount: number, totalCount: number) {
-  const total = totalCount === 1 ? '1 route' : `${totalCount} routes`;
+  const total = formatCount(totalCount, 'route');
   return shownCount === totalCount ? total : `${shownCount} of ${total}`;
 }
 
@@ -28,7 +31,8 @@ function describeRanking(rankedCount: number | null, shownCount: number) {
 }
 
 export function RouteList({ routes }: { routes: Route[] }) {
-  const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const [selectedCriteria, setCriteria] = useState(DEFAULT_CRITERIA);
+  const criteria = clearExpiredStart(selectedCriteria, useNow());
   const [actionsTarget, setActionsTarget] = useState<RouteActionsTarget | null>(null);
   const { items, rankedCount, refresh, fetchedAt } = useRouteListItems(routes, criteria);
   const deleteRoute = useDeleteWithUndo();

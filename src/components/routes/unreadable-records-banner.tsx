@@ -14,7 +14,8 @@ export function UnreadableRecordsBanner() {
   const deleteRecords = () =>
     deletion.mutate(undefined, {
       onSettled: () => setIsConfirming(false),
-      onError: () => showToast({ tone: 'danger', message: 'Couldn’t remove it. Try again.' }),
+      onError: () =>
+        showToast({ tone: 'danger', message: 'Couldn’t remove the damaged data. Try again.' }),
     });
   return (
     <>

@@ -1,3 +1,4 @@
+import truncate from 'es-toolkit/compat/truncate';
 import { useRef } from 'react';
 
 import type { Route } from '@/domain/library/route';
@@ -7,6 +8,7 @@ import { showToast, TOAST_DURATION_MILLISECONDS } from '../ui/toast';
 
 /** Undo can still be pressed while its toast slides out. */
 const UNDO_PERIOD_MILLISECONDS = TOAST_DURATION_MILLISECONDS + 1000;
+const MAX_TOAST_NAME_LENGTH = 36;
 
 export function useDeleteWithUndo() {
   const { mutateAsync: deleteRoute } = useDeleteRoute();
@@ -16,10 +18,11 @@ export function useDeleteWithUndo() {
   return ({ id: routeId, name }: Route) => {
     if (pendingIds.current.has(routeId)) return;
     pendingIds.current.add(routeId);
+    const shortName = truncate(name, { length: MAX_TOAST_NAME_LENGTH, omission: '…' });
     const undo = new AbortController();
     showToast({
       icon: 'delete',
-      message: `Deleted “${name}”`,
+      message: `Deleted “${shortName}”`,
       action: { label: 'Undo', onPress: () => undo.abort() },
     });
     deleteRoute({
@@ -27,7 +30,9 @@ export function useDeleteWithUndo() {
       undoSignal: undo.signal,
       undoPeriodMilliseconds: UNDO_PERIOD_MILLISECONDS,
     })
-      .catch(() => showToast({ tone: 'danger', message: `Couldn’t delete “${name}”. Try again.` }))
+      .catch(() =>
+        showToast({ tone: 'danger', message: `Couldn’t delete “${shortName}”. Try again.` }),
+      )
       .finally(() => pendingIds.current.delete(routeId));
   };
 }

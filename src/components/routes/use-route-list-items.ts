@@ -9,24 +9,9 @@ import type { StartSummary } from '@/domain/verdict/verdict';
 import { useForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
 import { useStartRanking } from '@/hooks/scores/use-start-ranking';
 import { useUnits } from '@/hooks/units/use-units';
-import {
-  EMPTY_ROUTE_FILTER,
-  matchesRouteFilter,
-  type RouteFilter,
-} from '@/utils/route-filter/route-filter';
+import { matchesRouteFilter } from '@/utils/route-filter/route-filter';
 
-export interface RouteListCriteria {
-  query: string;
-  filter: RouteFilter;
-  /** The start to rank by, in the phone's time zone. */
-  startAt: number | null;
-}
-
-export const DEFAULT_CRITERIA: RouteListCriteria = {
-  query: '',
-  filter: EMPTY_ROUTE_FILTER,
-  startAt: null,
-};
+import type { RouteListCriteria } from './route-list-criteria';
 
 export interface RouteListItem {
   route: Route;
@@ -55,7 +40,7 @@ export function useRouteListItems(routes: Route[], { query, filter, startAt }: R
   ];
   return {
     items,
-    rankedCount: ranking?.length ?? null,
+    rankedCount: ranking?.filter(({ summary }) => summary).length ?? null,
     refresh,
     fetchedAt: getOldestFetchedAt(rankableRoutes),
   };
