@@ -132,6 +132,15 @@ describe('a recording', () => {
     expect(await phone.storage.rides.listRecords()).toHaveLength(1);
   });
 
+  test('leads on to the replay picker, which lists the ride', async () => {
+    await chooseFile(recordedBytes);
+
+    await pressButton('Save route and ride');
+    await pressButton(/^Replay this ride/);
+
+    expect(await screen.findByRole('radio', { name: /Morning Ride/ })).toBeOnTheScreen();
+  });
+
   test('leads on to "Learn from my rides"', async () => {
     await chooseFile(recordedBytes);
 

@@ -90,7 +90,7 @@ describe('rides from files', () => {
 
     restartApp(phone, routeUrl);
 
-    expect(await screen.findByLabelText(/^Start Today 10:00, 1 h 15 min/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Start Today 10:00, .*finish 11:15/)).toBeOnTheScreen();
   });
 
   test('choosing physics ends a replay', async () => {
@@ -102,6 +102,27 @@ describe('rides from files', () => {
     await choosePacing(/^Physics/);
 
     expect(await screen.findByLabelText(/^Start Today 10:00, 44 min/)).toBeOnTheScreen();
+  });
+
+  test('a picker opened by a link leads to the verdict', async () => {
+    const { phone, pickerUrl, routeUrl } = await createPhoneWithLoop();
+    await addFileRide(phone);
+    const app = launchApp(phone, pickerUrl);
+
+    await pressButton(/Café ride/, 'radio');
+    await screen.findByText('Pacing: replay of 15 May 2027');
+
+    expect(app.getPathname()).toBe(routeUrl);
+  });
+
+  test('choosing a ride keeps the chosen start', async () => {
+    const { phone, routeUrl } = await createPhoneWithLoop();
+    await addFileRide(phone);
+    launchApp(phone, `${routeUrl}?start=${Date.parse('2027-06-19T08:00:00+02:00')}`);
+
+    await choosePacing(/Café ride/);
+
+    expect(await screen.findByLabelText(/^Start Saturday 08:00, .*finish 09:15/)).toBeOnTheScreen();
   });
 
   test('a double tap on a ride goes back only one screen', async () => {
@@ -127,7 +148,7 @@ describe('rides from files', () => {
 
     await choosePacing(/Café ride/);
 
-    expect(await screen.findByLabelText(/^Start Today 10:00, 1 h 15 min/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Start Today 10:00, .*finish 11:15/)).toBeOnTheScreen();
   });
 
   test('deleting the chosen ride returns the route to physics and says so', async () => {

@@ -12,21 +12,11 @@ import { formatDistance, formatElevation } from '@/utils/units/format-measuremen
 import { ElevationProfile } from './elevation-profile';
 import { RouteOutline } from '../route-art/route-outline';
 import { Card } from '../ui/card';
+import { Figure } from '../ui/figure';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
 const DRAWN_EDGE_COUNT = 300;
-
-function RouteFigure({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible aria-label={`${label}: ${value}`}>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      <Text variant="subheading">{value}</Text>
-    </View>
-  );
-}
 
 interface RoutePreviewCardProps {
   geometry: RouteGeometry;
@@ -49,10 +39,10 @@ export function RoutePreviewCard({ geometry, recording }: RoutePreviewCardProps)
           <ElevationProfile elevationsM={points.map((point) => point.elevationM ?? 0)} />
         )}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2 px-4 py-3">
-        <RouteFigure label="Distance" value={formatDistance(distanceM, units)} />
-        {ascentM !== null && <RouteFigure label="Ascent" value={formatElevation(ascentM, units)} />}
-        <RouteFigure label="Shape" value={ROUTE_SHAPE_LABELS[loop]} />
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2 px-4 py-3">
+        <Figure label="Distance" value={formatDistance(distanceM, units)} />
+        {ascentM !== null && <Figure label="Ascent" value={formatElevation(ascentM, units)} />}
+        <Figure label="Shape" value={ROUTE_SHAPE_LABELS[loop]} />
       </View>
       {recording && (
         <View className="flex-row items-center gap-2 border-t border-divider px-4 py-3">

@@ -13,11 +13,17 @@ export function SavedRideCard({ route, isNewRoute }: { route: Route; isNewRoute:
       <EmptyState
         icon="check"
         title={isNewRoute ? 'Route and ride saved' : 'Ride added'}
-        message={`To forecast “${route.name}” with this ride’s pace and stops, pick the ride under Pacing.`}
+        message={route.name}
       >
         <Button label="See the forecast" onPress={() => router.replace(`/route/${route.id}`)} />
       </EmptyState>
       <ListGroup>
+        <ListRow
+          icon="replay"
+          title="Replay this ride"
+          subtitle="Forecast this route with the pace and stops that you recorded."
+          onPress={() => router.replace(`/route/${route.id}/replay`)}
+        />
         <ListRow
           icon="speed"
           title="Learn from my rides"

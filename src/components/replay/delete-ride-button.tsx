@@ -8,7 +8,7 @@ import { IconButton } from '../ui/icon-button';
 import { showToast } from '../ui/toast';
 
 function showDeleteError() {
-  showToast({ tone: 'danger', message: 'The ride could not be deleted. Try again.' });
+  showToast({ tone: 'danger', message: 'Couldn’t delete the ride. Try again.' });
 }
 
 export function DeleteRideButton({ rideId, date }: { rideId: string; date: string }) {

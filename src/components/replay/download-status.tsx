@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import type { RecordingDownloads } from '@/hooks/rides/use-recording-downloads';
 import { describePlatformError } from '@/utils/connection/describe-platform-error';
@@ -12,9 +12,8 @@ const PLATFORM_NAME = PLATFORM_NAMES.activity;
 
 /** Stands in for the platform rides that may match the route but are not downloaded. */
 export function DownloadStatus({ downloads }: { downloads: RecordingDownloads }) {
-  const router = useRouter();
   const { isDownloading, errorCode, retry, downloadMore } = downloads;
-  if (isDownloading) return <LoadingState label={`Loading your rides from ${PLATFORM_NAME}`} />;
+  if (isDownloading) return <LoadingState label={`Loading your rides from ${PLATFORM_NAME}…`} />;
   if (errorCode === null) {
     return <Button variant="secondary" label="Load older rides" onPress={downloadMore} />;
   }

@@ -28,7 +28,7 @@ export function MatchingRideList({
     return (
       <Banner
         tone="danger"
-        message="Your rides could not be read."
+        message="Couldn’t read your rides."
         action={{ label: 'Retry', onPress: retry }}
       />
     );
@@ -51,7 +51,7 @@ export function MatchingRideList({
           onSelect={() => onSelect(ride.id)}
         />
       ))}
-      {isSearching && <LoadingState label="Looking for your rides on this route" />}
+      {isSearching && <LoadingState label="Looking for your rides on this route…" />}
       {!isSearching && isOnline && !downloads.isComplete && (
         <DownloadStatus downloads={downloads} />
       )}

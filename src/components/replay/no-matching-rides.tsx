@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import { MIN_MATCH_RATIO } from '@/domain/ride/match-recording';
 import { useRides } from '@/hooks/routes/use-rides';
@@ -7,7 +7,6 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 
 export function NoMatchingRides() {
-  const router = useRouter();
   const { data: rides = [] } = useRides();
   const hasPlatformRides = rides.some(({ source }) => source !== 'file');
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import type { Ride } from '@/domain/library/ride';
 import type { StoredRouteInputs } from '@/domain/library/route-inputs';
@@ -23,13 +23,13 @@ function describePacing(inputs: StoredRouteInputs, ride: Ride | undefined) {
 
 /** Shows a route's pacing mode and opens the replay picker. */
 export function PacingRow({ route, inputs }: Pick<ReadyRouteInputs, 'route' | 'inputs'>) {
-  const router = useRouter();
+  const params = useLocalSearchParams<{ id: string; start?: string }>();
   const ride = useRides().data?.find(({ id }) => id === route.pacingRideId);
   return (
     <ListRow
       {...describePacing(inputs, ride)}
       icon={inputs.replayPace ? 'replay' : 'speed'}
-      onPress={() => router.navigate(`/route/${route.id}/replay`)}
+      onPress={() => router.navigate({ pathname: '/route/[id]/replay', params })}
     />
   );
 }

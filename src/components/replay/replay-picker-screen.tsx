@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import type { RouteChanges } from '@/domain/library/route';
@@ -17,28 +17,31 @@ import { Text } from '../ui/text';
 import { showToast } from '../ui/toast';
 
 function showSaveError() {
-  showToast({ tone: 'danger', message: 'The pacing could not be saved. Try again.' });
+  showToast({ tone: 'danger', message: 'Couldn’t save the pacing. Try again.' });
 }
 
 export function ReplayPickerScreen({ routeInputs }: { routeInputs: ReadyRouteInputs }) {
   const { route, inputs } = routeInputs;
-  const router = useRouter();
+  const params = useLocalSearchParams<{ id: string; start?: string }>();
   const units = useUnits();
   const { mutate: updateRoute, isPending, isSuccess } = useUpdateRoute(route.id);
   const selectedRideId = inputs.replayPace ? route.pacingRideId : null;
 
+  // Unlike `back`, this also reaches the verdict when a link opened the picker.
+  const showVerdict = () => router.dismissTo({ pathname: '/route/[id]', params });
+
   function savePacing(changes: RouteChanges) {
     if (isPending || isSuccess) return;
-    updateRoute(changes, { onSuccess: () => router.back(), onError: showSaveError });
+    updateRoute(changes, { onSuccess: showVerdict, onError: showSaveError });
   }
 
   return (
     <Screen>
       <View className="gap-1">
-        <Text variant="label" color="muted" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={2}>
           {route.name}
         </Text>
-        <Text>Your pace decides where you are when the weather turns.</Text>
+        <Text color="muted">Your pace decides where you are when the weather turns.</Text>
       </View>
       <Card>
         <RadioRow

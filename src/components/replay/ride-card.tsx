@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { MatchingRide } from '@/hooks/rides/use-matching-rides';
 import { useUnits } from '@/hooks/units/use-units';
 import { formatDuration, formatFullDate, formatWeekday } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
 import { describeRecordedStops } from '@/utils/ride/describe-recorded-stops';
 import { formatDistance, formatSpeedMs } from '@/utils/units/format-measurement';
 
@@ -37,7 +38,7 @@ export function RideCard({ ride, stops, timeZone, isSelected, onSelect }: RideCa
               {ride.name}
             </Text>
           </View>
-          <Text variant="bodyStrong">{figures.join(' · ')}</Text>
+          <Text variant="bodyStrong">{joinDetails(figures)}</Text>
           {stops && stops.length > 0 && <StopStrip stops={stops} distanceM={ride.distanceM} />}
           {stops && (
             <Text variant="small" color="muted">
