@@ -23,6 +23,14 @@ test('a platform without server credentials says that it is unavailable', async 
   expect(screen.queryByRole('button', { name: 'Connect with Strava' })).not.toBeOnTheScreen();
 });
 
+test('a connected platform leads on to its routes', async () => {
+  await launchConnected('planner', ['Club loop']);
+
+  await pressButton('See your routes');
+
+  expect(await screen.findByLabelText('Options for Club loop')).toBeOnTheScreen();
+});
+
 test('denying access says so and stays disconnected', async () => {
   const authBrowser = createFakeAuthBrowser({ error: 'access_denied' });
   launchApp(await createTestPhone({ adapters: { authBrowser } }), '/connections');

@@ -132,3 +132,12 @@ test('Settings is reachable, and leads back', async () => {
 
   expect(app.getPathname()).toBe('/paywall');
 });
+
+test('Connections leads a rider without a subscription to the plans', async () => {
+  const app = launchApp(await createTestPhone({ entitlement: 'none' }), '/settings');
+  await pressButton(/^Connections/);
+
+  await pressButton('See plans');
+
+  expect(app.getPathname()).toBe('/paywall');
+});

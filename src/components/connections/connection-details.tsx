@@ -6,6 +6,7 @@ import { describeConnectionProblem } from '@/utils/connection/describe-connectio
 
 import { ConnectButton } from './connect-button';
 import { DisconnectButton } from './disconnect-button';
+import { SeeRoutesButton } from './see-routes-button';
 import { SyncButton } from './sync-button';
 import { SyncProgressBar } from './sync-progress-bar';
 import { SyncSummary } from './sync-summary';
@@ -35,6 +36,7 @@ export function ConnectionDetails({
       {!isSyncing && (isExpired || connection.missingPermissions.length > 0) && (
         <ConnectButton isReconnect source={source} isDisabled={!canSync} />
       )}
+      {problem === null && <SeeRoutesButton source={source} />}
       <View className="flex-row flex-wrap gap-3">
         {!isExpired && <SyncButton source={source} isBusy={isSyncing} isDisabled={!canSync} />}
         <DisconnectButton source={source} />

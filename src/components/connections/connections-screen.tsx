@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { PLATFORM_SOURCES } from '@/domain/connection/connection';
 import { useAccess } from '@/hooks/entitlement/use-access';
 import { useIsOnline } from '@/hooks/network/use-is-online';
@@ -18,6 +20,7 @@ export function ConnectionsScreen() {
           icon="lock"
           title="Syncing needs a subscription"
           message="You can still disconnect at any time."
+          action={{ label: 'See plans', onPress: () => router.dismissTo('/paywall') }}
         />
       )}
       {isUnlocked && !isOnline && (

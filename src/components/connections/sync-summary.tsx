@@ -6,18 +6,7 @@ import { useNow } from '@/hooks/use-now';
 import { formatAge } from '@/utils/format-time';
 import { formatNumber } from '@/utils/units/format-number';
 
-import { Text } from '../ui/text';
-
-function Figure({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible aria-label={`${label}: ${value}`} className="grow gap-0.5">
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      <Text variant="subheading">{value}</Text>
-    </View>
-  );
-}
+import { Figure } from '../ui/figure';
 
 interface SyncSummaryProps {
   source: PlatformSource;
