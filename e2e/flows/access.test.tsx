@@ -118,7 +118,7 @@ test('a failed check at launch locks the app until a retry succeeds', async () =
     .spyOn(phone.entitlementService, 'getEntitlement')
     .mockRejectedValue(new Error('The store is unreachable.'));
   launchApp(phone);
-  await screen.findByText('Could not check your subscription.');
+  await screen.findByText('Couldn’t check your subscription.');
 
   getEntitlement.mockRestore();
   await pressButton('Try again');

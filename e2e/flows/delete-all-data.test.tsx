@@ -88,7 +88,7 @@ test('reports a failure, and a second attempt completes', async () => {
   jest.spyOn(phone.fileStore, 'deleteAllFiles').mockRejectedValueOnce(new Error('I/O error.'));
 
   await deleteAllData();
-  expect(await screen.findByText(/Some data could not be deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Couldn’t delete all your data/)).toBeOnTheScreen();
   await deleteAllData();
   await findOnboarding();
 

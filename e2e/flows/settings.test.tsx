@@ -64,7 +64,7 @@ describe('the rider profile', () => {
     await typeWeight('68');
     await pressButton('Save');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Could not save/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn’t save/);
     expect(screen.getByLabelText(/^Your weight/)).toHaveDisplayValue('68');
   });
 
@@ -125,7 +125,7 @@ describe('riding hours', () => {
 
     await setSwitch('Set weekday hours', true);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Could not save/);
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn’t save/);
     expect(screen.getAllByText('Free at any time')).toHaveLength(2);
   });
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { RideExclusion } from '@/domain/calibration/ride-exclusion';
@@ -5,9 +6,11 @@ import type { CalibrationRide } from '@/hooks/calibration/use-calibration';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
 import { formatFullDate } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
 import { formatDistance, formatSpeedMs } from '@/utils/units/format-measurement';
 
 import { DeleteRideButton } from '../replay/delete-ride-button';
+import { Button } from '../ui/button';
 import { ListGroup } from '../ui/list-group';
 import { Section } from '../ui/section';
 import { SwitchRow } from '../ui/switch-row';
@@ -38,7 +41,7 @@ function RideRow({
       <View className="-mr-3 flex-1">
         <SwitchRow
           title={ride.name}
-          subtitle={[date, ...details].join(' · ')}
+          subtitle={joinDetails([date, ...details])}
           value={isSelected && exclusion === null}
           isDisabled={exclusion !== null}
           onChange={onToggle}
@@ -65,6 +68,12 @@ export function CalibrationRides({ rides, onToggle }: CalibrationRidesProps) {
           <RideRow key={entry.ride.id} {...entry} onToggle={() => onToggle(entry.ride.id)} />
         ))}
       </ListGroup>
+      <Button
+        variant="secondary"
+        icon="import"
+        label="Import another ride"
+        onPress={() => router.navigate('/import')}
+      />
     </Section>
   );
 }

@@ -27,6 +27,7 @@ function ErrorFigure({ label, error, isHighlighted }: ErrorFigureProps) {
       <Text
         variant="display"
         color={isHighlighted ? 'onInk' : 'ink'}
+        maxFontSizeMultiplier={1}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
@@ -50,8 +51,8 @@ export function ErrorComparison({ calibration }: { calibration: Calibration }) {
         />
       </View>
       <Text variant="small" color="muted" className="px-4 py-3">
-        How far the predicted time is from your moving time on these rides, in still air. Expect a
-        larger error on a new ride.
+        The gap between the predicted time, in still air, and your moving time on the rides below.
+        Expect a larger gap on a new ride.
       </Text>
     </Card>
   );

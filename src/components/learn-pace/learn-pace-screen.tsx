@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import { useCalibration } from '@/hooks/calibration/use-calibration';
 import { useLearnedPace } from '@/hooks/calibration/use-learned-pace';
@@ -15,17 +15,16 @@ import { Screen } from '../ui/screen';
 import { Section } from '../ui/section';
 
 export function LearnPaceScreen() {
-  const router = useRouter();
   const { originalProfile } = useLearnedPace();
   const { rides, calibration, status, isUpdating, toggleRide, retry } =
     useCalibration(originalProfile);
   return (
     <Screen>
-      {status === 'pending' && <LoadingState label="Studying your rides" />}
+      {status === 'pending' && <LoadingState label="Studying your rides…" />}
       {status === 'error' && (
         <Banner
           tone="danger"
-          message="Your rides could not be read."
+          message="Couldn’t read your rides."
           action={{ label: 'Retry', onPress: retry }}
         />
       )}
@@ -40,7 +39,7 @@ export function LearnPaceScreen() {
       )}
       {calibration && (
         <>
-          <Section title="Error in ride time">
+          <Section title="How far off are your times?">
             <ErrorComparison calibration={calibration} />
           </Section>
           <Section title="Your pace">

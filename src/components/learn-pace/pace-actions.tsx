@@ -10,7 +10,7 @@ import { playSuccessHaptic } from '../ui/haptics';
 import { showToast } from '../ui/toast';
 
 const showSaveError = () =>
-  showToast({ tone: 'danger', message: 'Your pace could not be saved. Try again.' });
+  showToast({ tone: 'danger', message: 'Couldn’t save your pace. Try again.' });
 const showResetConfirmation = () => showToast({ message: 'Your earlier pace is back.' });
 
 interface PaceActionsProps {

@@ -19,7 +19,7 @@ export function OnboardingScreen() {
           sky="clear"
           rider={profile}
           title="Know the wind before you ride"
-          message="Ridevane forecasts every stretch of your route for the time you will be there. First, how do you measure a ride?"
+          message="Ridevane forecasts every stretch of your route for the time you’ll be there. First, how do you measure a ride?"
           onContinue={() => setStep('profile')}
         >
           <UnitsPicker />

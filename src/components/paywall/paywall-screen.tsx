@@ -38,6 +38,7 @@ export function PaywallScreen() {
           <Button
             variant="plain"
             label="Restore"
+            maxFontSizeMultiplier={1.3}
             isBusy={pendingRequest === 'restore'}
             isDisabled={pendingRequest === plan}
             onPress={() => sendRequest('restore')}
@@ -52,7 +53,7 @@ export function PaywallScreen() {
         {isLoadingError && (
           <Banner
             tone="warning"
-            message="Could not check your subscription."
+            message="Couldn’t check your subscription."
             action={{ label: 'Try again', onPress: () => void refetch() }}
           />
         )}

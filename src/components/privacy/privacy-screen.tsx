@@ -15,7 +15,7 @@ export function PrivacyScreen() {
   const gridSpacing = formatDistance(GRID_SPACING_M, useUnits());
   return (
     <Screen>
-      <Text variant="title">{'No account. No ads.\nNo trackers.'}</Text>
+      <Text variant="title">{'No account.\nNo ads.\nNo trackers.'}</Text>
       <Section title="On your phone">
         <ListGroup>
           <ListRow

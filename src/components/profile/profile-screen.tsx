@@ -43,6 +43,7 @@ export function ProfileScreen() {
     <Button
       variant="plain"
       label="Save"
+      maxFontSizeMultiplier={1.3}
       isBusy={isSaving || isSaved}
       isDisabled={isDisabled}
       onPress={() => void saveProfile()}
@@ -56,8 +57,8 @@ export function ProfileScreen() {
         <Banner
           tone="warning"
           icon="offline"
-          title="You are offline"
-          message="You can edit your profile when you are back online."
+          title="You’re offline"
+          message="You can edit your profile when you’re back online."
         />
       )}
       <IllustratedCard sky="clear" rider={{ position, coldSensitivity }}>

@@ -32,7 +32,7 @@ export function RidingHoursScreen() {
   return (
     <Screen>
       <Text color="muted">
-        Say when you are free, and Ridevane suggests only rides that start and finish in that time.
+        Say when you’re free, and Ridevane suggests only rides that start and finish in that time.
         You can still check any other start.
       </Text>
       {DAY_GROUPS.map(({ key, title, switchTitle, initialWindow }) => {

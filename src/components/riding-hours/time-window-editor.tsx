@@ -28,15 +28,15 @@ export function TimeWindowEditor({ timeWindow, onChange }: TimeWindowEditorProps
   return (
     <View className="gap-3 p-4">
       <DayTimeline {...timeWindow} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {Object.entries(TIME_WINDOW_PRESETS).map(([label, preset]) => (
-          <Chip
-            key={label}
-            label={label}
-            isEqualWidth
-            isSelected={isEqual(preset, timeWindow)}
-            onPress={() => onChange(preset)}
-          />
+          <View key={label} className="grow">
+            <Chip
+              label={label}
+              isSelected={isEqual(preset, timeWindow)}
+              onPress={() => onChange(preset)}
+            />
+          </View>
         ))}
       </View>
       <Stepper

@@ -12,7 +12,7 @@ export function DeleteAllDataRow() {
 
   function showDeleteError() {
     setIsConfirming(false);
-    showToast({ tone: 'danger', message: 'Some data could not be deleted. Please try again.' });
+    showToast({ tone: 'danger', message: 'Couldn’t delete all your data. Try again.' });
   }
 
   return (
@@ -26,7 +26,7 @@ export function DeleteAllDataRow() {
       {isConfirming && (
         <ConfirmSheet
           title="Delete all data?"
-          message="This deletes your routes, rides, forecasts, profile and settings from this phone, and disconnects Strava and Ride with GPS. It cannot be undone, and it does not cancel your subscription."
+          message="This deletes your routes, rides, forecasts, profile and settings from this phone, and disconnects Strava and Ride with GPS. It can’t be undone, and it doesn’t cancel your subscription."
           confirmLabel="Delete everything"
           isBusy={isPending}
           onConfirm={deleteAllData}

@@ -12,7 +12,7 @@ import { showToast } from '../ui/toast';
 function showManageError() {
   showToast({
     tone: 'danger',
-    message: 'Could not open the store. Look under Subscriptions in your store account.',
+    message: 'Couldn’t open the store. Look under Subscriptions in your store account.',
   });
 }
 

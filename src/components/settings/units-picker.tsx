@@ -30,8 +30,8 @@ export function UnitsPicker() {
         value={settings.units === 'auto'}
         onChange={(isAuto) => saveSettings({ units: isAuto ? 'auto' : units })}
       />
-      <View className="flex-row gap-3 px-4 pb-4 pt-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-3 px-4 pb-4 pt-3">
+        <View className="min-w-[45%] grow">
           <SegmentedControl
             label="Distance"
             options={DISTANCE_OPTIONS}
@@ -39,7 +39,7 @@ export function UnitsPicker() {
             onChange={(distance) => saveSettings({ units: { ...units, distance } })}
           />
         </View>
-        <View className="flex-1">
+        <View className="min-w-[45%] grow">
           <SegmentedControl
             label="Temperature"
             options={TEMPERATURE_OPTIONS}

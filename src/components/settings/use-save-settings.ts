@@ -5,7 +5,7 @@ import { useUpdateSettings } from '@/hooks/settings/use-update-settings';
 import { showToast } from '../ui/toast';
 
 function showSaveError() {
-  showToast({ tone: 'danger', message: 'Could not save. Free up some storage and try again.' });
+  showToast({ tone: 'danger', message: 'Couldn’t save. Free up some space and try again.' });
 }
 
 /** `settings` shows a change while it is being saved, and reverts with a toast if that fails. */

@@ -10,6 +10,6 @@ test('a purchase failure shows the store adapter’s message', () => {
 
 test('an unexpected error shows advice in place of its technical message', () => {
   expect(describeStoreError(new Error('SKErrorDomain 0'))).toBe(
-    'Could not reach the store. Check your connection and try again.',
+    'Couldn’t reach the store. Check your connection and try again.',
   );
 });

@@ -8,5 +8,5 @@ export function describeStoreError(error: Error): string | null {
   if (error instanceof TimeoutError) {
     return 'The store did not answer in time. If you have paid, Ridevane unlocks by itself.';
   }
-  return 'Could not reach the store. Check your connection and try again.';
+  return 'Couldn’t reach the store. Check your connection and try again.';
 }
