@@ -32,17 +32,17 @@ describe('north and back', () => {
       createWind(6, 0),
     ],
     [
-      'Flying along with an 18 km/h tailwind on the way out, then a hard, dry ride home into an 18 km/h headwind.',
+      'Pushed along by an 18 km/h tailwind on the way out, then a hard, dry ride home into an 18 km/h headwind.',
       createWind(18, 180),
     ],
     ['A 25 km/h crosswind throughout, in mild, dry weather.', createWind(25, 90)],
     [
-      'Steady work into a 12 km/h headwind on the way out, then a fast run home; expect light rain all the way.',
+      'A 12 km/h headwind going out and a 12 km/h tailwind coming home; expect light rain all the way.',
       { ...createWind(12, 0), precipMm: 0.3 },
     ],
-    ['Calm and mild from start to finish; expect a 60% chance of a shower.', { precipProb: 60 }],
+    ['Hardly any wind; expect a 60% chance of a shower.', { precipProb: 60 }],
     [
-      'A 20 km/h crosswind throughout, in dry weather; expect a chill that feels like 3°C and gusts up to 45 km/h.',
+      'A 20 km/h crosswind; expect a chill that feels like 3°C and gusts up to 45 km/h.',
       { ...createWind(20, 90), apparentC: 3, gustMs: 12.5 },
     ],
   ])('%s', (expected, weather) => {
@@ -54,7 +54,7 @@ describe('one way north', () => {
   const geometry = generateGeometry({ distanceM: 25_000 });
 
   test.each<Example>([
-    ['Quick going with a 12 km/h tailwind throughout, in mild, dry weather.', createWind(12, 180)],
+    ['Helped by a 12 km/h tailwind throughout, in mild, dry weather.', createWind(12, 180)],
     [
       'Hard work into a 20 km/h headwind in the first half, then a calm, dry ride to the finish.',
       ({ lat }) => createWind(lat < 52.1 ? 20 : 0, 0),
@@ -77,7 +77,7 @@ describe('6 km north, 4 km east and back', () => {
 
   test.each<Example>([
     [
-      'Quick going with a 12 km/h tailwind for most of the way out, then a steady, dry ride home, mostly into a 12 km/h headwind.',
+      'Helped by a 12 km/h tailwind for most of the way out, then a dry ride home, mostly into a 12 km/h headwind.',
       createWind(12, 180),
     ],
     [

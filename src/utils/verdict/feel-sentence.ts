@@ -7,7 +7,7 @@ import type { DeductionFactor, Verdict } from '@/domain/verdict/verdict';
 import { listHazardPhrases, nameCondition, nameGusts } from './hazard-phrases';
 import { joinWithAnd } from './phrases';
 import { nameRain } from './rain-phrase';
-import { describeWindFeel, summarizeWind } from './wind-clause';
+import { describeDryRide, summarizeWind } from './wind-clause';
 
 // The sentence is a five-second read, so it leaves lesser points to "Why this score".
 const MAX_DRAWBACK_COUNT = 2;
@@ -28,7 +28,6 @@ function describeOrdinaryRide(verdict: Verdict, units: Units): string {
   const getPoints = (factor: DeductionFactor) =>
     deductions.find((deduction) => deduction.factor === factor)?.points ?? 0;
   const rain = nameRain(verdict, units);
-  const adjectives = compact([getPoints('temp') === 0 && 'mild', rain === null && 'dry']);
   const drawbacks = compact([
     rain,
     getPoints('dark') > 0 && nameCondition('dark', figures, units),
@@ -37,8 +36,9 @@ function describeOrdinaryRide(verdict: Verdict, units: Units): string {
     getPoints('gust') > 0 && nameGusts(figures, units),
   ]).slice(0, MAX_DRAWBACK_COUNT);
 
-  const wind = describeWindFeel(verdict, adjectives, units);
-  return drawbacks.length > 0 ? `${wind}; expect ${joinWithAnd(drawbacks)}` : wind;
+  return drawbacks.length > 0
+    ? `${summarizeWind(verdict, units)}; expect ${joinWithAnd(drawbacks)}`
+    : describeDryRide(verdict, getPoints('temp') === 0, units);
 }
 
 /** One sentence on how the ride will feel. */

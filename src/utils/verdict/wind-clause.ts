@@ -1,5 +1,3 @@
-import { compact } from 'es-toolkit';
-
 import { KMH_PER_MS } from '@/domain/units/speed';
 import type { Units } from '@/domain/units/units';
 import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
@@ -17,8 +15,8 @@ const WHOLE_DISTANCE_SHARE = 0.8;
 const HEADWIND_OPENINGS = { light: 'a light push', moderate: 'steady work', strong: 'hard work' };
 const TAILWIND_OPENINGS = {
   light: 'a little help from',
-  moderate: 'quick going with',
-  strong: 'flying along with',
+  moderate: 'helped by',
+  strong: 'pushed along by',
 };
 const PORTION_ADVERBS = { most: 'mostly', part: 'partly' };
 
@@ -68,45 +66,40 @@ function describeOpening(wind: HalfWind, units: Units): string {
   return wind.kind === 'tailwind' ? `${TAILWIND_OPENINGS[getStrength(wind)]} ${name}` : name;
 }
 
-function describeClosing({ windOut, windBack, loop }: Verdict, isDry: boolean, units: Units) {
+function describeClosing({ windOut, windBack, loop }: Verdict, units: Units): string {
   const name = nameWind(windBack, units);
   const strength = getStrength(windBack);
   const destination = loop === 'oneway' ? 'to the finish' : 'home';
-  const dryness = isDry ? ', dry' : '';
   const portion = getPortion(windBack);
   const qualifier = portion ? `, ${PORTION_ADVERBS[portion]}` : '';
   switch (windBack.kind) {
     case 'tailwind': {
-      const isAfterHeadwind = windOut.kind === 'headwind';
-      const isFast = strength !== 'light' && portion === null;
-      const pace = isFast ? 'fast' : isAfterHeadwind && 'easier';
-      const adjectives = compact([pace, isDry && 'dry']).join(', ');
-      const run = addArticle(compact([adjectives, 'run', destination]).join(' '));
+      if (windOut.kind !== 'headwind') return `a dry run ${destination}${qualifier} with ${name}`;
       // After a headwind, the tailwind goes without saying.
-      return isAfterHeadwind ? run : `${run}${qualifier} with ${name}`;
+      const isFast = strength !== 'light' && portion === null;
+      return `${isFast ? 'a fast' : 'an easier'}, dry run ${destination}`;
     }
-    case 'headwind': {
-      const effort = strength === 'strong' ? 'hard' : 'steady';
-      return `a ${effort}${dryness} ride ${destination}${qualifier} into ${name}`;
-    }
+    case 'headwind':
+      return `a ${strength === 'strong' ? 'hard, ' : ''}dry ride ${destination}${qualifier} into ${name}`;
     case 'calm':
-      return `a calm${dryness} ride ${destination}`;
+      return `a calm, dry ride ${destination}`;
     default:
-      return isDry ? `a dry ride ${destination} in ${name}` : `${name} on the way ${destination}`;
+      return `a dry ride ${destination} in ${name}`;
   }
 }
 
-/** How the wind will feel, coloured by `adjectives` that hold for the whole ride. */
-export function describeWindFeel(verdict: Verdict, adjectives: string[], units: Units): string {
+/** How a ride feels when the wind is all there is to mention. */
+export function describeDryRide(verdict: Verdict, isMild: boolean, units: Units): string {
   const wholeRide = mergeHalves(verdict);
   if (!wholeRide) {
     const half =
       verdict.loop === 'oneway'
         ? describeExtent(verdict.windOut, 'the first half', 'in the first half')
         : describeExtent(verdict.windOut, 'the way out', 'on the way out');
-    const closing = describeClosing(verdict, adjectives.includes('dry'), units);
+    const closing = describeClosing(verdict, units);
     return `${describeOpening(verdict.windOut, units)} ${half}, then ${closing}`;
   }
+  const adjectives = isMild ? ['mild', 'dry'] : ['dry'];
   if (wholeRide.kind === 'calm') {
     return `${joinWithAnd(['calm', ...adjectives])} from start to finish`;
   }
