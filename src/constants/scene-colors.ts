@@ -15,6 +15,15 @@ export const SCENE_COLORS = {
   neutral: '#9C9688',
 };
 
+export const GARMENT_COLORS = {
+  yellow: SCENE_COLORS.yellow,
+  orange: SCENE_COLORS.orange,
+  lightBlue: SCENE_COLORS.raindrop,
+  teal: '#2FA98C',
+  green: '#86C556',
+  slate: '#6577A5',
+};
+
 export interface SkyColors {
   /** Has a contrast of at least 4.5 with `SCENE_COLORS.paper`, the colour of text on it. */
   sky: string;

@@ -1,5 +1,4 @@
 import { compact, intersection } from 'es-toolkit';
-import { View } from 'react-native';
 
 import type { ClothingPlan } from '@/domain/clothing/clothing-plan';
 import { BODY_PARTS, type Garment, GARMENTS_BY_BODY_PART } from '@/domain/clothing/garments';
@@ -9,12 +8,11 @@ import {
   describeWaterproofReason,
   formatGarments,
 } from '@/utils/clothing/clothing-text';
-import { BODY_PART_NAMES } from '@/utils/clothing/garment-names';
 
+import { BodyPartRow } from './body-part-row';
 import { ListGroup } from '../ui/list-group';
 import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
-import { Text } from '../ui/text';
 
 export function ClothingSection({ plan }: { plan: ClothingPlan }) {
   const units = useUnits();
@@ -24,14 +22,11 @@ export function ClothingSection({ plan }: { plan: ClothingPlan }) {
     <Section title="What to wear">
       <ListGroup>
         {BODY_PARTS.map((bodyPart) => (
-          <View key={bodyPart} accessible className="flex-row items-baseline gap-3 px-4 py-3">
-            <Text variant="label" color="muted" className="w-1/4">
-              {BODY_PART_NAMES[bodyPart]}
-            </Text>
-            <Text className="flex-1">
-              {formatGarments(intersection<Garment>(GARMENTS_BY_BODY_PART[bodyPart], wornAtStart))}
-            </Text>
-          </View>
+          <BodyPartRow
+            key={bodyPart}
+            bodyPart={bodyPart}
+            garments={intersection<Garment>(GARMENTS_BY_BODY_PART[bodyPart], wornAtStart)}
+          />
         ))}
       </ListGroup>
       {hasRoadAdvice && (

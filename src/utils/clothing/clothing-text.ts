@@ -1,16 +1,20 @@
-import { upperFirst } from 'es-toolkit';
+import { intersection, upperFirst } from 'es-toolkit';
 
 import type { ClothingPlan, LayerChange } from '@/domain/clothing/clothing-plan';
-import type { Garment } from '@/domain/clothing/garments';
+import { type Garment, GARMENTS_BY_BODY_PART } from '@/domain/clothing/garments';
 import type { Units } from '@/domain/units/units';
 
 import { GARMENT_NAMES } from './garment-names';
 import { formatDistanceMarker } from '../units/format-measurement';
 
 const TERRAIN_PREFIXES = { top: 'At the top: ', bottom: 'After the descent: ' };
+const GARMENTS_HEAD_TO_FOOT = Object.values(GARMENTS_BY_BODY_PART).flat();
 
 export function formatGarments(garments: readonly Garment[], prefix = ''): string {
-  return upperFirst(prefix + garments.map((garment) => GARMENT_NAMES[garment]).join(', '));
+  const names = intersection(GARMENTS_HEAD_TO_FOOT, garments).map(
+    (garment) => GARMENT_NAMES[garment],
+  );
+  return upperFirst(prefix + names.join(', '));
 }
 
 export function describeLayerChange({ action, atM, garments, terrain }: LayerChange, units: Units) {
