@@ -82,6 +82,34 @@ test('a randonneur on a 600 km brevet sleeps through the night’s thunderstorm'
   expect(screen.getByLabelText('Ride Score 100 out of 100, Great')).toBeOnTheScreen();
 });
 
+test('a start that is too late for a stop’s departure time says so in the verdict', async () => {
+  await openRoute(await createTestPhone(), createNorthAndBack(40_700));
+
+  // The default start of 10:00 reaches the turn at 11:30.
+  await pressButton('Add stop');
+  await pressButton('Until a time', 'radio');
+  await pressButton('11:00');
+  await pressButton('Save stop');
+
+  expect(await screen.findByText('Too late for your stop')).toBeOnTheScreen();
+});
+
+test('a stop that takes the ride beyond the forecast can still be removed', async () => {
+  const phone = await createTestPhone({
+    weather: (_, time) => (time > Date.parse('2027-06-15T13:00:00+02:00') ? { windMs: null } : {}),
+  });
+  await openRoute(phone, createNorthAndBack(20_000));
+  await pressButton('Add stop');
+  await pressButton('Sleep');
+  await pressButton('Save stop');
+  await screen.findByText('Forecast not yet available');
+
+  await pressButton(/^Stop at km 20/);
+  await pressButton('Remove stop');
+
+  expect(await screen.findByRole('button', { name: /finish 11:28$/ })).toBeOnTheScreen();
+});
+
 test('a stop survives a restart and can then be edited and removed', async () => {
   const phone = await createTestPhone();
   const { route } = await openRoute(phone, createNorthAndBack(20_000));
@@ -117,6 +145,6 @@ test('a stop that cannot be saved stays in its form', async () => {
 
   await pressButton('Save stop');
 
-  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance from the start')).toHaveDisplayValue('12');
 });

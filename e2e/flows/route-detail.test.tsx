@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -36,13 +37,24 @@ describe('start', () => {
     expect(await screen.findByRole('button', { name: /^Start Tomorrow 10:00/ })).not.toBeBusy();
   });
 
+  test('a new start scrolls back to the score', async () => {
+    await openRoute(await createTestPhone(), NORTH_AND_BACK);
+    await pressButton(/^Start .*finish/);
+    const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+    await pressButton('Leave now');
+    await screen.findByRole('button', { name: /^Start Today 09:30/ });
+
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0 });
+  });
+
   test('a time that has passed cannot be set', async () => {
     await openRoute(await createTestPhone(), NORTH_AND_BACK);
     await pressButton(/^Start .*finish/);
 
     await pressButton('09:00');
 
-    expect(screen.getByRole('button', { name: 'That time has passed' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Time has passed' })).toBeDisabled();
   });
 
   test('the route’s time zone is named when the phone is in another', async () => {

@@ -6,6 +6,7 @@ import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 
 import { DirectionSwitch } from './direction-switch';
 import { ScoreBreakdown } from './score-breakdown';
+import { useHasLargeText } from './use-has-large-text';
 import { WindSection } from './wind-section';
 import { ClothingSection } from '../clothing/clothing-section';
 import { FuelSection } from '../fuel/fuel-section';
@@ -15,20 +16,21 @@ import { Button } from '../ui/button';
 export function DetailSections({ route, detail }: { route: Route; detail: RouteDetail }) {
   const router = useRouter();
   const params = { id: route.id, start: detail.verdict.startAt };
+  const buttonClassName = useHasLargeText() ? 'grow' : 'flex-1';
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           icon="heatmap"
           label="Heatmap"
-          className="flex-1"
+          className={buttonClassName}
           onPress={() => router.navigate({ pathname: '/route/[id]/heatmap', params })}
         />
         <Button
           variant="secondary"
           icon="share"
           label="Share"
-          className="flex-1"
+          className={buttonClassName}
           onPress={() => router.navigate({ pathname: '/route/[id]/share', params })}
         />
       </View>

@@ -13,7 +13,7 @@ interface DirectionSwitchProps {
 }
 
 function showSaveError() {
-  showToast({ tone: 'danger', message: 'The direction could not be saved. Try again.' });
+  showToast({ tone: 'danger', message: 'Couldn’t save the direction. Try again.' });
 }
 
 /** Shown only when the other way round is clearly better, or the route is already reversed. */

@@ -1,6 +1,7 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 
+import { getTurnDistanceM } from '@/domain/pacing/prepare-stops';
 import { useRouteDetail } from '@/hooks/route-detail/use-route-detail';
 import { useStartParam } from '@/hooks/route-detail/use-start-param';
 import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';
@@ -14,6 +15,7 @@ import { VerdictPlaceholder } from './verdict-placeholder';
 import { VerdictSummary } from './verdict-summary';
 import { ForecastAgeBanner } from '../forecast/forecast-age-banner';
 import { PacingRow } from '../replay/pacing-row';
+import { PlannedStopList } from '../timetable/planned-stop-list';
 import { Card } from '../ui/card';
 import { ListGroup } from '../ui/list-group';
 import { Screen } from '../ui/screen';
@@ -21,10 +23,15 @@ import { Screen } from '../ui/screen';
 export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInputs }) {
   const { route, inputs, forecastRefresh } = routeInputs;
   const { timeZone } = inputs.geometry;
-  const { startAt, setStartAt } = useStartParam(timeZone);
+  const { startAt, chosenStartAt, setStartAt } = useStartParam(timeZone);
   const { detail, isComputing } = useRouteDetail(routeInputs, startAt);
   const scrollRef = useRef<ScrollView>(null);
   const verdictBottomRef = useRef(0);
+
+  // The heatmap and the picker are opened from below the score, which is the answer to a new start.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [chosenStartAt]);
 
   const startRow = (
     <StartRow
@@ -71,6 +78,7 @@ export function RouteDetailScreen({ routeInputs }: { routeInputs: ReadyRouteInpu
             {startRow}
             {pacingRow}
           </ListGroup>
+          <PlannedStopList route={route} turnM={getTurnDistanceM(inputs.geometry)} />
         </>
       )}
     </Screen>

@@ -44,7 +44,7 @@ export function RouteInputsGate({ routeId, children }: RouteInputsGateProps) {
   if (state.status === 'ready') return <>{children(state)}</>;
   return (
     <Screen>
-      {state.status === 'loading' && <LoadingState label="Opening the route" />}
+      {state.status === 'loading' && <LoadingState label="Opening the route…" />}
       {state.status === 'error' && <RouteLoadError {...state} />}
       {state.status === 'not-found' && <RouteNotFound />}
     </Screen>

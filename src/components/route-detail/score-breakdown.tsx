@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Deduction, DeductionFactor, Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { formatNumber } from '@/utils/units/format-number';
 import { describeDeduction } from '@/utils/verdict/deduction-text';
 import { describeModels } from '@/utils/verdict/model-names';
@@ -27,14 +28,26 @@ const FACTOR_ICONS: Record<DeductionFactor, IconName> = {
 function DeductionRow({ deduction, verdict }: { deduction: Deduction; verdict: Verdict }) {
   const { title, detail } = describeDeduction(deduction, verdict, useUnits());
   const { factor, points, maxPoints } = deduction;
-  const subtitle = points === maxPoints ? `${detail} It can’t cost more than this.` : detail;
+  const isCapped = points === maxPoints;
   return (
-    <View accessible aria-label={`${title}, minus ${points}. ${subtitle}`}>
+    <View
+      accessible
+      aria-label={`${title}, minus ${points}. ${detail}${isCapped ? ' It can’t cost more than this.' : ''}`}
+    >
       <ListRow
         icon={FACTOR_ICONS[factor]}
         title={title}
-        subtitle={subtitle}
-        trailing={<Text variant="subheading">{formatNumber(-points)}</Text>}
+        subtitle={preventUnitBreaks(detail)}
+        trailing={
+          <View className="items-end">
+            <Text variant="subheading">{formatNumber(-points)}</Text>
+            {isCapped && (
+              <Text variant="label" color="muted">
+                Max
+              </Text>
+            )}
+          </View>
+        }
       />
     </View>
   );

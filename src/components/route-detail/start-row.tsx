@@ -1,17 +1,40 @@
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import type { Verdict } from '@/domain/verdict/verdict';
 import { useRegion } from '@/hooks/units/use-region';
 import { useNow } from '@/hooks/use-now';
 import { formatDayAndTime, formatForeignTimeZone } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { describeRideTiming } from '@/utils/route-detail/ride-timing-text';
 
+import { useHasLargeText } from './use-has-large-text';
 import { StartPickerSheet } from '../start-picker/start-picker-sheet';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/use-theme';
+
+function ChangeIndicator({ isBusy }: { isBusy: boolean }) {
+  const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  return (
+    <View>
+      {/* Hidden instead of removed, so that the text beside it does not reflow. */}
+      <View style={{ opacity: isBusy ? 0 : 1 }}>
+        {hasLargeText ? (
+          <Icon name="edit" color="link" />
+        ) : (
+          <Text variant="smallStrong" color="link">
+            Change
+          </Text>
+        )}
+      </View>
+      {isBusy && <ActivityIndicator color={colors.ink} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
 
 interface StartRowProps {
   startAt: number;
@@ -23,7 +46,6 @@ interface StartRowProps {
 }
 
 export function StartRow({ startAt, timeZone, verdict, isComputing, onChange }: StartRowProps) {
-  const { colors } = useTheme();
   const now = useNow();
   const region = useRegion();
   const [isPicking, setIsPicking] = useState(false);
@@ -45,22 +67,14 @@ export function StartRow({ startAt, timeZone, verdict, isComputing, onChange }: 
       >
         <Icon name="clock" size={22} />
         <View className="flex-1">
-          <Text variant="subheading">{start}</Text>
+          <Text variant="subheading">{preventUnitBreaks(start)}</Text>
           {details.length > 0 && (
             <Text variant="small" color="muted">
-              {details.join(' · ')}
+              {joinDetails(details)}
             </Text>
           )}
         </View>
-        <View className="min-w-14 items-end">
-          {isComputing ? (
-            <ActivityIndicator color={colors.ink} />
-          ) : (
-            <Text variant="smallStrong" color="link">
-              Change
-            </Text>
-          )}
-        </View>
+        <ChangeIndicator isBusy={isComputing} />
       </Pressable>
       {isPicking && (
         <StartPickerSheet

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Verdict } from '@/domain/verdict/verdict';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { describeFlag } from '@/utils/verdict/flag-text';
 import { describeUncertainty } from '@/utils/verdict/uncertainty-text';
 
@@ -30,13 +31,13 @@ function Notice({ icon, title, detail, isFlag }: NoticeProps) {
     >
       <Icon name={icon} color={isFlag ? 'danger' : 'ink'} />
       <Text variant="small" className="flex-1">
-        <Text variant="smallStrong">{title}</Text>. {detail}
+        <Text variant="smallStrong">{title}</Text>. {preventUnitBreaks(detail)}
       </Text>
     </View>
   );
 }
 
-/** The safety flags, then the uncertainty notice. */
+/** The safety flags, then what makes the forecast less dependable. */
 export function VerdictNotices({ verdict }: { verdict: Verdict }) {
   const units = useUnits();
   const { uses24HourClock } = useRegion();
@@ -52,6 +53,13 @@ export function VerdictNotices({ verdict }: { verdict: Verdict }) {
         />
       ))}
       {uncertainty && <Notice icon="uncertainty" {...uncertainty} />}
+      {verdict.isDepartureMissed && (
+        <Notice
+          icon="clock"
+          title="Too late for your stop"
+          detail="This forecast has you riding straight on."
+        />
+      )}
     </>
   );
 }

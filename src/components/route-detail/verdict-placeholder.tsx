@@ -12,7 +12,7 @@ interface VerdictPlaceholderProps {
 export function VerdictPlaceholder({ isComputing, refresh }: VerdictPlaceholderProps) {
   const isLoading = isComputing || (refresh.isRefreshing && !refresh.hasFailed);
   return isLoading ? (
-    <LoadingState label="Reading the wind" />
+    <LoadingState label="Reading the wind…" />
   ) : (
     <ForecastUnavailable refresh={refresh} />
   );

@@ -1,5 +1,6 @@
 import type { Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { describeFeel } from '@/utils/verdict/feel-sentence';
 
 import { VerdictNotices } from './verdict-notices';
@@ -9,9 +10,6 @@ import { Text } from '../ui/text';
 
 /** About three lines. A longer sentence is set smaller, so that the verdict fits one screen. */
 const MAX_HEADING_LENGTH = 80;
-
-/** Keeps a number on the same line as its unit. */
-const preventUnitBreaks = (text: string) => text.replaceAll(/(\d) /g, '$1\u00A0');
 
 export function VerdictSummary({ verdict }: { verdict: Verdict }) {
   const sentence = describeFeel(verdict, useUnits());

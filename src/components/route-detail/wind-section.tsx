@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 import { useUnits } from '@/hooks/units/use-units';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { describeCrosswind, describeWindCost } from '@/utils/verdict/wind-text';
 
 import { InlineMap } from '../map/inline-map';
@@ -23,7 +24,7 @@ function WindNote({ icon, color, text }: { icon: IconName; color?: ColorName; te
   return (
     <View className="flex-row items-center gap-3 border-t border-divider px-4 py-3">
       <Icon name={icon} size={22} color={color} />
-      <Text className="flex-1">{text}</Text>
+      <Text className="flex-1">{preventUnitBreaks(text)}</Text>
     </View>
   );
 }
@@ -35,10 +36,7 @@ export function WindSection({ detail }: { detail: RouteDetail }) {
   const { verdict, windMap, chartSamples } = detail;
   const windCost = describeWindCost(verdict);
   return (
-    <Section
-      title="Wind along the route"
-      footnote="Drag along the chart to read the weather at any point."
-    >
+    <Section title="Wind along the route" footnote="Drag along the chart to read any point.">
       <Card>
         <ChartCursorProvider samples={chartSamples}>
           <InlineMap windMap={windMap} />

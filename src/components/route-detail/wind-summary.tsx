@@ -1,12 +1,12 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { classifyWind } from '@/domain/forecast/wind';
 import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
 import { describeHalfWind, getHalfLabels } from '@/utils/verdict/wind-text';
 
-import { getWindTextColor } from './wind-text-color';
-import { WIND_COLOR_NAMES } from '../map/map-styles';
+import { useHasLargeText } from './use-has-large-text';
+import { getWindColor } from './wind-color';
 import { Icon } from '../ui/icon';
 import type { IconName } from '../ui/icon-symbols';
 import { Text } from '../ui/text';
@@ -21,16 +21,22 @@ const WIND_ICONS: Record<HalfWind['kind'], { name: IconName; rotate: string }> =
   calm: { name: 'remove', rotate: '0deg' },
 };
 
-function HalfWindCell({ half, wind }: { half: string; wind: HalfWind }) {
+interface HalfWindCellProps {
+  half: string;
+  wind: HalfWind;
+  isStacked: boolean;
+}
+
+function HalfWindCell({ half, wind, isStacked }: HalfWindCellProps) {
   const { colors } = useTheme();
   const { speed, label } = describeHalfWind(wind, useUnits());
   const { name, rotate } = WIND_ICONS[wind.kind];
-  const backgroundColor = colors[WIND_COLOR_NAMES[classifyWind(wind.tailwindMs)]];
+  const backgroundColor = colors[getWindColor(wind, 'neutralWind')];
   return (
     <View
       accessible
       aria-label={`${half}: ${label}, ${speed}`}
-      className="flex-1 flex-row items-center gap-2.5 py-2 pl-4 pr-1"
+      className={clsx('flex-row items-center gap-2.5 py-2 pl-4 pr-1', !isStacked && 'flex-1')}
     >
       <View
         className="size-8 items-center justify-center rounded-full"
@@ -42,7 +48,7 @@ function HalfWindCell({ half, wind }: { half: string; wind: HalfWind }) {
         <Text variant="label" color="muted">
           {half}
         </Text>
-        <Text variant="subheading" color={getWindTextColor(wind)}>
+        <Text variant="subheading" color={getWindColor(wind)}>
           {label}
         </Text>
         <Text variant="smallStrong">{speed}</Text>
@@ -54,11 +60,12 @@ function HalfWindCell({ half, wind }: { half: string; wind: HalfWind }) {
 /** The wind on the way out beside the wind on the way back. */
 export function WindSummary({ verdict }: { verdict: Verdict }) {
   const labels = getHalfLabels(verdict.loop);
+  const isStacked = useHasLargeText();
   return (
-    <View className="flex-row border-t border-divider">
-      <HalfWindCell half={labels.out} wind={verdict.windOut} />
-      <View className="w-px bg-divider" />
-      <HalfWindCell half={labels.back} wind={verdict.windBack} />
+    <View className={clsx('border-t border-divider', !isStacked && 'flex-row')}>
+      <HalfWindCell half={labels.out} wind={verdict.windOut} isStacked={isStacked} />
+      <View className={clsx('bg-divider', isStacked ? 'h-px' : 'w-px')} />
+      <HalfWindCell half={labels.back} wind={verdict.windBack} isStacked={isStacked} />
     </View>
   );
 }

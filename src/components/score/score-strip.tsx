@@ -17,7 +17,7 @@ export function ScoreStrip({ summary }: { summary: Verdict | StartSummary }) {
     <View
       accessible
       aria-label={`Ride Score ${summary.score} out of 100, ${headline}`}
-      className="min-h-[52px] flex-row items-center justify-between gap-3 border-b-keyline border-outline px-4 py-1"
+      className="min-h-[52px] flex-row flex-wrap items-center justify-between gap-x-3 border-b-keyline border-outline px-4 py-1"
       style={{ backgroundColor: colors[summary.band] }}
     >
       <View className="flex-row items-baseline gap-1">
@@ -29,7 +29,7 @@ export function ScoreStrip({ summary }: { summary: Verdict | StartSummary }) {
         </Text>
       </View>
       {warningIcon ? (
-        <View className="shrink flex-row items-center gap-1.5 rounded-3xl bg-onInk px-3 py-1.5">
+        <View className="my-1 max-w-full flex-row items-center gap-1.5 rounded-3xl bg-onInk px-3 py-1.5">
           <Icon name={warningIcon} color="fair" />
           <Text variant="subheading" color="fair" className="shrink">
             {headline}

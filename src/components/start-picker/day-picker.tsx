@@ -42,7 +42,11 @@ export function DayPicker({ selectedEpochDay, timeZone, now, onChange }: DayPick
             >
               {formatDay(time, timeZone, now, 'short')}
             </Text>
-            <Text variant="subheading" color={isSelected ? 'ground' : 'ink'}>
+            <Text
+              variant="subheading"
+              maxFontSizeMultiplier={1.4}
+              color={isSelected ? 'ground' : 'ink'}
+            >
               {getCalendarDate(epochDay).getDate()}
             </Text>
           </Pressable>

@@ -55,16 +55,17 @@ export function StartPickerSheet({ startAt, timeZone, onSelect, onClose }: Start
           Times are in {timeZoneName}, where the route starts.
         </Text>
       )}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="secondary"
           label="Leave now"
+          className="grow"
           onPress={() => selectStart(currentMinuteAt)}
         />
         <Button
-          label={isPast ? 'That time has passed' : 'Set start'}
+          label={isPast ? 'Time has passed' : 'Set start'}
           isDisabled={isPast}
-          className="flex-1"
+          className="grow-[3]"
           onPress={() => selectStart(draftStartAt)}
         />
       </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Route } from '@/domain/library/route';
+import { isTurnHalfway } from '@/domain/route-detail/is-turn-halfway';
 import { usePlannedStopMutation } from '@/hooks/route-detail/use-planned-stop-mutation';
 import { useUnits } from '@/hooks/units/use-units';
 import {
@@ -20,12 +21,13 @@ import { TextField } from '../ui/text-field';
 
 interface StopSheetProps {
   route: Route;
+  turnM: number;
   /** Null adds a stop. */
   stopId: string | null;
   onClose: () => void;
 }
 
-export function StopSheet({ route, stopId, onClose }: StopSheetProps) {
+export function StopSheet({ route, turnM, stopId, onClose }: StopSheetProps) {
   const units = useUnits();
   const context = { routeDistanceM: route.distanceM, isReversed: route.isReversed, units };
   const [draft, setDraft] = useState(() => {
@@ -50,7 +52,7 @@ export function StopSheet({ route, stopId, onClose }: StopSheetProps) {
       <SegmentedControl<StopDraft['locationKind']>
         label="Where"
         options={[
-          { value: 'turn', label: route.loop === 'oneway' ? 'Halfway' : 'At the turn' },
+          { value: 'turn', label: isTurnHalfway(route, turnM) ? 'Halfway' : 'At the turn' },
           { value: 'distance', label: 'At a distance' },
         ]}
         value={draft.locationKind}
@@ -72,7 +74,7 @@ export function StopSheet({ route, stopId, onClose }: StopSheetProps) {
       {isError && (
         <Banner
           tone="danger"
-          message="The change could not be saved. Free up some space on your phone and try again."
+          message="Couldn’t save the change. Free up some space on your phone and try again."
         />
       )}
       <Button label="Save stop" isBusy={isPending} onPress={submitDraft} />

@@ -4,7 +4,7 @@ import type { Units } from '@/domain/units/units';
 import type { TimetableRow } from '@/domain/verdict/timetable';
 import type { Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
-import { formatDuration } from '@/utils/format-time';
+import { formatStopDuration } from '@/utils/route-detail/stop-text';
 import { formatDistanceMarker } from '@/utils/units/format-measurement';
 
 import { TimetableEventLine } from './timetable-event-line';
@@ -36,7 +36,7 @@ export function TimetableEntry({ row, verdict, onEdit }: TimetableEntryProps) {
           <Text variant="subheading">{title}</Text>
           {stop && !stop.isDepartureMissed && (
             <Text variant="small" color="muted">
-              {formatDuration(stop.durationS)}
+              {formatStopDuration(stop)}
               {isRecordedStop && ', as recorded'}
             </Text>
           )}

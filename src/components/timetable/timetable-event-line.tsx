@@ -1,13 +1,15 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { measureHalfWind } from '@/domain/verdict/half-wind';
 import type { TimetableEvent } from '@/domain/verdict/timetable';
 import type { Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
+import { joinDetails } from '@/utils/join-details';
 import { describePointWeather } from '@/utils/route-detail/point-weather-text';
 
+import { useHasLargeText } from '../route-detail/use-has-large-text';
 import { useRideTimeFormatter } from '../route-detail/use-ride-time-formatter';
-import { getWindTextColor } from '../route-detail/wind-text-color';
+import { getWindColor } from '../route-detail/wind-color';
 import { Text } from '../ui/text';
 
 interface TimetableEventLineProps {
@@ -18,24 +20,30 @@ interface TimetableEventLineProps {
 
 export function TimetableEventLine({ verb, event, verdict }: TimetableEventLineProps) {
   const formatTime = useRideTimeFormatter(verdict);
-  const wind = measureHalfWind([event.conditions]);
-  const weather = describePointWeather({ ...event.conditions, wind }, useUnits());
+  const { wind, conditions } = event;
+  const weather = describePointWeather({ ...conditions, wind }, useUnits());
+  const isStacked = useHasLargeText();
   const time = formatTime(event.time);
   return (
     <View
       accessible
       aria-label={`${verb} ${time}, ${weather.wind}, ${weather.temperature}, ${weather.rain}`}
-      className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+      className={clsx('pl-7', !isStacked && 'flex-row items-center justify-between gap-3')}
     >
-      <Text variant="small" color="muted">
-        {verb} <Text variant="bodyStrong">{time}</Text>
-      </Text>
-      <Text variant="small">
-        <Text variant="smallStrong" color={getWindTextColor(wind)}>
+      <View className={clsx(isStacked && 'flex-row flex-wrap items-baseline gap-x-2')}>
+        <Text variant="label" color="muted">
+          {verb}
+        </Text>
+        <Text variant="bodyStrong">{time}</Text>
+      </View>
+      <View className={clsx(!isStacked && 'shrink items-end')}>
+        <Text variant="smallStrong" color={getWindColor(wind)}>
           {weather.wind}
         </Text>
-        {` · ${weather.temperature} · ${weather.rain}`}
-      </Text>
+        <Text variant="small" color="muted">
+          {joinDetails([weather.temperature, weather.rain])}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -31,7 +31,14 @@ export function TimetableSection({ route, detail }: { route: Route; detail: Rout
           />
         ))}
       </ListGroup>
-      {sheet && <StopSheet route={route} stopId={sheet.stopId} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <StopSheet
+          route={route}
+          turnM={detail.turnM}
+          stopId={sheet.stopId}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </Section>
   );
 }

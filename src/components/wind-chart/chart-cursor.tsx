@@ -14,7 +14,9 @@ interface ChartCursorProviderProps {
 
 /** Holds the index of the sample being read out. A change re-renders only the contexts' readers. */
 export function ChartCursorProvider({ samples, children }: ChartCursorProviderProps) {
-  const [index, setIndex] = useState(0);
+  const [storedIndex, setIndex] = useState(0);
+  // Removing a stop can leave fewer samples.
+  const index = Math.min(storedIndex, samples.length - 1);
   return (
     <SetCursorIndexContext value={setIndex}>
       <CursorIndexContext value={index}>

@@ -4,7 +4,7 @@ import { area, line } from 'd3-shape';
 import type { ChartSample } from '@/domain/route-detail/chart-samples';
 
 export const CHART_HEIGHT = 300;
-const CHART_MARGIN = { left: 34, right: 16 };
+const CHART_MARGIN = { left: 34, right: 20 };
 
 /** Between a panel and the baseline of its title. */
 export const TITLE_GAP = 7;

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { clamp, upperFirst } from 'es-toolkit';
 import { View } from 'react-native';
 
@@ -7,12 +8,19 @@ import { describePointWeather } from '@/utils/route-detail/point-weather-text';
 import { formatDistanceMarker, formatSpeedMs } from '@/utils/units/format-measurement';
 
 import { useCursorIndex, useSetCursorIndex } from './chart-cursor';
+import { useHasLargeText } from '../route-detail/use-has-large-text';
 import { useRideTimeFormatter } from '../route-detail/use-ride-time-formatter';
-import { getWindTextColor } from '../route-detail/wind-text-color';
+import { getWindColor } from '../route-detail/wind-color';
 import { Text } from '../ui/text';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_COUNT = 20;
+/** A change of height would move the chart under the finger. */
+const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.4,
+};
 
 /** The values at the cursor. To a screen reader it is the chart: a slider along the route. */
 export function ChartReadout({ detail: { chartSamples, verdict } }: { detail: RouteDetail }) {
@@ -20,6 +28,7 @@ export function ChartReadout({ detail: { chartSamples, verdict } }: { detail: Ro
   const formatTime = useRideTimeFormatter(verdict);
   const index = useCursorIndex();
   const setIndex = useSetCursorIndex();
+  const isStacked = useHasLargeText();
   const sample = chartSamples[index];
   if (!sample) return null;
 
@@ -39,25 +48,21 @@ export function ChartReadout({ detail: { chartSamples, verdict } }: { detail: Ro
         const nextIndex = nativeEvent.actionName === 'increment' ? index + step : index - step;
         setIndex(clamp(nextIndex, 0, chartSamples.length - 1));
       }}
-      className="flex-row justify-between gap-3 border-y-keyline border-outline px-4 py-2"
+      className={clsx('border-y-keyline border-outline px-4 py-2', !isStacked && 'flex-row gap-3')}
     >
-      <View>
-        <Text variant="subheading">{distance}</Text>
-        <Text variant="small" color="muted">
+      <View className={clsx(isStacked && 'flex-row items-baseline justify-between')}>
+        <Text variant="subheading" {...SINGLE_LINE_PROPS}>
+          {distance}
+        </Text>
+        <Text variant="small" color="muted" {...SINGLE_LINE_PROPS}>
           {time}
         </Text>
       </View>
-      {/* One line each: a change of height would move the chart under the finger. */}
-      <View className="flex-1 items-end">
-        <Text
-          variant="subheading"
-          color={getWindTextColor(sample.wind)}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+      <View className={clsx(!isStacked && 'flex-1 items-end')}>
+        <Text variant="subheading" color={getWindColor(sample.wind)} {...SINGLE_LINE_PROPS}>
           {wind}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="small" color="muted" {...SINGLE_LINE_PROPS}>
           {[gust, temperature, rain].join(' · ')}
         </Text>
       </View>

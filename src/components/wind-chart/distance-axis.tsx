@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { Line } from 'react-native-svg';
 
 import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
+import { isTurnHalfway } from '@/domain/route-detail/is-turn-halfway';
 import { useUnits } from '@/hooks/units/use-units';
 import { formatNumber } from '@/utils/units/format-number';
 import { getDistanceScale } from '@/utils/units/unit-scales';
@@ -48,7 +49,7 @@ export function DistanceAxis({ plot, detail }: { plot: ChartPlot; detail: RouteD
         strokeDasharray="1 3"
       />
       <ChartLabel x={turnX} y={WIND_TOP - TITLE_GAP} anchor="middle">
-        {verdict.loop === 'oneway' ? 'Halfway' : 'Turn'}
+        {isTurnHalfway(verdict, detail.turnM) ? 'Halfway' : 'Turn'}
       </ChartLabel>
       <Line x1={left} x2={right} y1={AXIS_Y} y2={AXIS_Y} stroke={colors.ink} />
       {ticks.map((tick) => (

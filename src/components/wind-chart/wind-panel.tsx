@@ -5,7 +5,7 @@ import { useUnits } from '@/hooks/units/use-units';
 import { formatNumber } from '@/utils/units/format-number';
 import { getSpeedMsScale } from '@/utils/units/unit-scales';
 
-import { AxisValue, PanelTitle } from './chart-label';
+import { AxisValue, ChartLabel, PanelTitle } from './chart-label';
 import { type ChartPlot, formatAreaPath, formatLinePath, PANEL_RANGES } from './chart-layout';
 import { useTheme } from '../ui/use-theme';
 
@@ -67,6 +67,14 @@ export function WindPanel({ plot }: { plot: ChartPlot }) {
         fillOpacity={BAND_OPACITY}
       />
       <Path d={formatLinePath(plot, getZeroY)} stroke={colors.ink} />
+      <G transform={`translate(${plot.right} ${getZeroY()}) rotate(-90)`}>
+        <ChartLabel x={4} y={13} color="headwind">
+          Head
+        </ChartLabel>
+        <ChartLabel x={-4} y={13} anchor="end" color="tailwind">
+          Tail
+        </ChartLabel>
+      </G>
       <Path
         d={formatLinePath(plot, ({ gustMs }) => getY(-gustMs))}
         fill="none"

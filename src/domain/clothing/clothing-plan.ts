@@ -4,7 +4,7 @@ import { type BandChange, findBandChanges } from './band-changes';
 import { CLOTHING_BANDS, type ClothingBand } from './clothing-band';
 import { isRaining } from './felt-temperature';
 import { BASE_OUTFITS, COLD_START_SUBSTITUTES, type Garment, POCKET_LAYERS } from './garments';
-import { type IncrementalTask, runToCompletion } from '../incremental-task';
+import type { IncrementalTask } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
@@ -86,8 +86,4 @@ export function* buildClothingPlan(
     rainFromM: firstRain?.segment.startDistanceM ?? null,
     needsLights: ride.some((conditions) => conditions.isDark),
   };
-}
-
-export function planClothing(ride: SegmentConditions[], coldSensitivity: number): ClothingPlan {
-  return runToCompletion(buildClothingPlan(ride, coldSensitivity));
 }

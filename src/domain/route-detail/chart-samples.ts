@@ -5,10 +5,11 @@ import type { IncrementalTask } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import type { RoutePoint } from '../route/route-geometry';
 import { measureHalfWind } from '../verdict/half-wind';
-import type { HalfWind } from '../verdict/verdict';
+import { EVENT_WIND_SEGMENT_COUNT } from '../verdict/timetable';
+import type { HalfWind, RideEvaluation } from '../verdict/verdict';
 
 /** About one sample for every 4 pt of a phone's width. */
-const MAX_SAMPLE_COUNT = 80;
+const TARGET_SAMPLE_COUNT = 80;
 
 /**
  * One stretch of a ride, at the position and time of its middle segment. Wind is the stretch's mean;
@@ -29,7 +30,7 @@ function computeMeanRange(stretch: SegmentConditions[]): ValueRange | null {
   return { low: meanBy(ranges, ({ low }) => low), high: meanBy(ranges, ({ high }) => high) };
 }
 
-function summarizeStretch(stretch: SegmentConditions[]): ChartSample {
+function summarizeStretch(stretch: SegmentConditions[], windStretch = stretch): ChartSample {
   const middle = stretch[Math.floor(stretch.length / 2)];
   if (!middle) throw new RangeError('stretch must not be empty.');
   const { lat, lon, elevationM, startDistanceM } = middle.segment;
@@ -39,27 +40,36 @@ function summarizeStretch(stretch: SegmentConditions[]): ChartSample {
     elevationM,
     distanceM: startDistanceM,
     time: middle.arrivalAt,
-    wind: measureHalfWind(stretch),
-    tailwindRangeMs: computeMeanRange(stretch),
+    wind: measureHalfWind(windStretch),
+    tailwindRangeMs: computeMeanRange(windStretch),
     gustMs: Math.max(...stretch.map(({ gustMs }) => gustMs)),
     tempC: middle.tempC,
     precipMmPerH: Math.max(...stretch.map(({ precipMmPerH }) => precipMmPerH)),
   };
 }
 
-/** The first and last segments are samples of their own, so the chart spans start to finish. */
-export function* buildChartSamples(
-  conditions: SegmentConditions[],
-): IncrementalTask<ChartSample[]> {
-  const stretches = [
-    conditions.slice(0, 1),
-    ...chunk(conditions.slice(1, -1), Math.ceil(conditions.length / MAX_SAMPLE_COUNT)),
-    conditions.slice(-1),
+/** No stretch spans a stop, because the weather on its two sides can be hours apart. */
+function listInnerStretches({ conditions, stops }: RideEvaluation): SegmentConditions[][] {
+  const stretchLength = Math.ceil(conditions.length / TARGET_SAMPLE_COUNT);
+  const legStartIndexes = [1, ...stops.map(({ segmentIndex }) => segmentIndex)];
+  return legStartIndexes.flatMap((startIndex, legIndex) =>
+    chunk(conditions.slice(startIndex, legStartIndexes[legIndex + 1] ?? -1), stretchLength),
+  );
+}
+
+/** The first and last samples are the timetable's start and finish. */
+export function* buildChartSamples(evaluation: RideEvaluation): IncrementalTask<ChartSample[]> {
+  const { conditions, verdict } = evaluation;
+  const samples = [
+    summarizeStretch(conditions.slice(0, 1), conditions.slice(0, EVENT_WIND_SEGMENT_COUNT)),
   ];
-  const samples: ChartSample[] = [];
-  for (const stretch of stretches) {
+  for (const stretch of listInnerStretches(evaluation)) {
     samples.push(summarizeStretch(stretch));
     yield;
   }
-  return samples;
+  const finish = summarizeStretch(
+    conditions.slice(-1),
+    conditions.slice(-EVENT_WIND_SEGMENT_COUNT),
+  );
+  return [...samples, { ...finish, distanceM: verdict.distanceM, time: verdict.finishAt }];
 }

@@ -1,5 +1,5 @@
 import { buildChartSamples, type ChartSample } from './chart-samples';
-import { type ClothingPlan, planClothing } from '../clothing/clothing-plan';
+import { buildClothingPlan, type ClothingPlan } from '../clothing/clothing-plan';
 import { type FuelPlan, planFuel } from '../fuel/fuel-plan';
 import type { IncrementalTask } from '../incremental-task';
 import { prepareRoute } from '../pacing/prepare-route';
@@ -59,7 +59,7 @@ export function* computeRouteDetail(
   const oppositeVerdict =
     oppositeRoute && (yield* buildEvaluation(oppositeRoute, startAt))?.verdict;
   yield;
-  const clothingPlan = planClothing(conditions, profile.coldSensitivity);
+  const clothingPlan = yield* buildClothingPlan(conditions, profile.coldSensitivity);
   yield;
   const fuelPlan = planFuel(conditions, stops, profile.carbsGPerH);
   yield;
@@ -67,7 +67,7 @@ export function* computeRouteDetail(
     verdict,
     scene: buildRideScene(route, evaluation),
     windMap: yield* buildWindMap(route, evaluation),
-    chartSamples: yield* buildChartSamples(conditions),
+    chartSamples: yield* buildChartSamples(evaluation),
     turnM: getTurnDistanceM(route.geometry),
     timetable: buildTimetable(evaluation),
     oppositeAdvantage: oppositeVerdict ? compareDirections(verdict, oppositeVerdict) : null,

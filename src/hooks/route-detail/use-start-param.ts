@@ -10,8 +10,10 @@ export function useStartParam(timeZone: string) {
   const { start } = useLocalSearchParams();
   const router = useRouter();
   const now = useNow();
+  const chosenStartAt = parseStartParam(start);
   return {
-    startAt: parseStartParam(start) ?? getDefaultStart(now, timeZone),
+    chosenStartAt,
+    startAt: chosenStartAt ?? getDefaultStart(now, timeZone),
     setStartAt: (startAt: number) => router.setParams({ start: String(startAt) }),
   };
 }

@@ -32,7 +32,10 @@ export const DEFAULT_STOP_DRAFT: StopDraft = {
 };
 
 /** Converts a distance from the saved direction to the one ridden, or back. */
-function convertDirection(distanceM: number, { routeDistanceM, isReversed }: StopContext): number {
+export function convertDirection(
+  distanceM: number,
+  { routeDistanceM, isReversed }: StopContext,
+): number {
   return isReversed ? routeDistanceM - distanceM : distanceM;
 }
 
