@@ -95,6 +95,18 @@ describe('elevation', () => {
     ]);
   });
 
+  test('of 0 in the mountains is a gap', () => {
+    const geometry = generateGeometry({ getElevationM: (atM) => (atM % 5000 < 200 ? 0 : 800) });
+
+    expect(geometry.ascentM).toBe(0);
+  });
+
+  test('of 0 at the foot of a climb is sea level', () => {
+    const climb = { distanceM: 10_000, spacingM: 5000, getElevationM: (atM: number) => atM / 10 };
+
+    expect(generateGeometry(climb).ascentM).toBe(1000);
+  });
+
   test('is taken from a point that repeats a position', () => {
     const track = generateTrack({ distanceM: 1000, getElevationM: (atM) => atM / 10 });
     const repeatedTrack = track.flatMap((point) => [{ ...point, elevationM: null }, point]);

@@ -9,13 +9,12 @@ import { measureTrack } from './measure-track';
 import { getPointAtDistance } from './point-at-distance';
 import { simplifyPoints } from './simplify-points';
 
-const points = runToCompletion(
-  measureTrack(generateTrack({ shape: 'loop', spacingM: 7, ascentMPerKm: 20 })),
-);
+const track = generateTrack({ shape: 'loop', spacingM: 7, ascentMPerKm: 20 });
+const points = runToCompletion(measureTrack(track));
 const keptPoints = runToCompletion(simplifyPoints(points));
 
 test('a dense recording loses over 90% of its points', () => {
-  expect(keptPoints.length).toBeLessThan(points.length / 10);
+  expect(keptPoints.length).toBeLessThan(track.length / 10);
 });
 
 test('the position at every distance stays within 5 m', () => {
