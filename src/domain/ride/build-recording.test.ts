@@ -10,7 +10,7 @@ import type { TrackPoint } from '../route/route-geometry';
 const track = generateTrack({ distanceM: 4000 });
 const TEN_METRES_PER_SECOND = { getSpeedKmh: () => 36 };
 
-const build = (points: TrackPoint[]) => runToCompletion(buildRecording(points));
+const buildFromPoints = (points: TrackPoint[]) => runToCompletion(buildRecording(points));
 
 const recordWithStops = (...stops: Required<RecordingOptions>['stops']) =>
   createRecording(track, { ...TEN_METRES_PER_SECOND, stops });
@@ -51,8 +51,13 @@ describe('stops', () => {
     expect(stops).toEqual([{ atM: 2000, durationS: 600 }]);
   });
 
+  test('a rest day of a tour is a stop', () => {
+    const { stops } = recordWithStops({ atM: 2000, durationS: 40 * 3600, isAutoPaused: true });
+    expect(stops).toEqual([{ atM: 2000, durationS: 40 * 3600 }]);
+  });
+
   test('a gap at riding speed, as in a tunnel, is not a stop', () => {
-    expect(build(recordRide(track).toSpliced(100, 200))?.stops).toEqual([]);
+    expect(buildFromPoints(recordRide(track).toSpliced(100, 200))?.stops).toEqual([]);
   });
 
   test('walking under 1 m/s is a stop even beyond 25 m', () => {
@@ -77,7 +82,7 @@ describe('stops', () => {
     const points = recordRide(track, { ...TEN_METRES_PER_SECOND, stops: [stop] }).map(
       (point, index) => (index === 500 ? { ...point, ...movePosition(point, 90, 80) } : point),
     );
-    expect(build(points)?.stops).toEqual([stop]);
+    expect(buildFromPoints(points)?.stops).toEqual([stop]);
   });
 });
 
@@ -89,17 +94,26 @@ describe('samples', () => {
 
   test.each([
     ['back an hour', -3600],
-    ['forward a week', 7 * 24 * 3600],
+    ['forward a month', 30 * 24 * 3600],
   ])('a clock that is set %s costs only that interval', (_, shiftS) => {
-    expect(build(shiftClockHalfway(shiftS))).toMatchObject({ distanceM: 4000, elapsedTimeS: 399 });
+    expect(buildFromPoints(shiftClockHalfway(shiftS))).toMatchObject({
+      distanceM: 4000,
+      elapsedTimeS: 399,
+    });
+  });
+
+  test('a clock that is wrong until the first fix does not change the date', () => {
+    const startAt = Date.UTC(2027, 5, 15, 8);
+    const points = recordRide(track, { startAt });
+    expect(buildFromPoints([{ ...points[0], time: 0 }, ...points])?.startedAt).toBe(startAt);
   });
 
   test('a track without times gives no recording', () => {
-    expect(build(track)).toBeNull();
+    expect(buildFromPoints(track)).toBeNull();
   });
 
   test('a device that never moves gives no recording', () => {
     const points = recordRide(track, { stops: [{ atM: 0, durationS: 600 }] });
-    expect(build(points.slice(0, 600))).toBeNull();
+    expect(buildFromPoints(points.slice(0, 600))).toBeNull();
   });
 });

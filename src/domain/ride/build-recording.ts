@@ -57,14 +57,16 @@ function* sampleMovement(
 
 /** The recording of a track whose times are known to be real. Null if the rider never moves. */
 export function* buildRecording(points: readonly TrackPoint[]): IncrementalTask<Recording | null> {
-  const startedAt = points.find((point) => point.time !== null)?.time ?? null;
-  if (startedAt === null) return null;
-
   const timedPoints = yield* listTimedPoints(points);
+  const middlePoint = timedPoints[Math.floor(timedPoints.length / 2)];
+  if (!middlePoint) return null;
+
   const { samples, stops } = yield* sampleMovement(timedPoints, yield* detectStops(timedPoints));
   const { distanceM = 0, movingTimeS = 0 } = samples.at(-1) ?? {};
   if (distanceM <= 0 || movingTimeS <= 0) return null;
 
+  // A device's clock can be decades off until its first satellite fix.
+  const startedAt = middlePoint.time - Math.round(1000 * middlePoint.elapsedTimeS);
   const elapsedTimeS = Math.round(timedPoints.at(-1)?.elapsedTimeS ?? 0);
   return { startedAt, distanceM, elapsedTimeS, movingTimeS, samples, stops };
 }

@@ -5,7 +5,8 @@ import { computeDistanceM } from '../route/geodesy';
 const MIN_STOP_DURATION_S = 60;
 const STOP_RADIUS_M = 25;
 const MIN_MOVING_SPEED_MS = 1;
-const POINTS_PER_STEP = 500;
+const SKIPPED_POINT_COUNT = 25;
+const SEARCHES_PER_STEP = 500;
 
 export interface StopInterval {
   arrival: TimedPoint;
@@ -58,17 +59,29 @@ const isSameStop = (first: StopInterval, second: StopInterval) =>
   !isLongEnough(first.departure, second.arrival) &&
   computeDistanceM(first.departure, second.arrival) <= 2 * STOP_RADIUS_M;
 
+/** A stop that began in the skipped points would last through the next ones, which are ridden. */
+function canSkipPoints(points: readonly TimedPoint[], index: number): boolean {
+  const first = points[index];
+  const from = points[index + SKIPPED_POINT_COUNT];
+  const to = points[index + 2 * SKIPPED_POINT_COUNT];
+  if (!first || !from || !to || isLongEnough(first, to)) return false;
+  const walkingDistanceM = MIN_MOVING_SPEED_MS * (to.elapsedTimeS - from.elapsedTimeS);
+  return computeDistanceM(from, to) > 2 * STOP_RADIUS_M + walkingDistanceM;
+}
+
 /** A gap left by auto-pause needs no special case: it is one long interval under 1 m/s. */
 export function* detectStops(points: readonly TimedPoint[]): IncrementalTask<StopInterval[]> {
   const stops: StopInterval[] = [];
   let previous: StopInterval | undefined;
-  let departureIndex = 0;
-  for (let index = 0; index < points.length; index++) {
-    if (index % POINTS_PER_STEP === 0) yield;
-    const stop = index < departureIndex ? null : findStopAt(points, index);
+  let searchCount = 0;
+  let index = 0;
+  while (index < points.length) {
+    if (++searchCount % SEARCHES_PER_STEP === 0) yield;
+    while (canSkipPoints(points, index)) index += SKIPPED_POINT_COUNT;
+    const stop = findStopAt(points, index);
+    index = stop ? points.indexOf(stop.departure, index) : index + 1;
     if (!stop) continue;
 
-    departureIndex = points.indexOf(stop.departure, index);
     if (previous && isSameStop(previous, stop)) {
       previous.departure = stop.departure;
     } else {

@@ -11,7 +11,7 @@ const START_AT = Date.parse('2026-05-16T08:00:00Z');
 const track = generateTrack({ distanceM: 10_000 });
 const recordedPoints = recordRide(track, { startAt: START_AT });
 
-const extract = (points: TrackPoint[], isCourse = false) =>
+const extractFromPoints = (points: TrackPoint[], isCourse = false) =>
   runToCompletion(extractRecording(points, { isCourse }));
 
 const removeEveryNthTime = (period: number) =>
@@ -24,37 +24,45 @@ const delayEveryOtherPoint = (delayMilliseconds: number) =>
   }));
 
 test('a track with whole-second times and a varying speed is a recording', () => {
-  expect(extract(recordedPoints)).toMatchObject({ startedAt: START_AT, distanceM: 10_000 });
+  expect(extractFromPoints(recordedPoints)).toMatchObject({
+    startedAt: START_AT,
+    distanceM: 10_000,
+  });
 });
 
 test('a course is not a recording, whatever its times', () => {
-  expect(extract(recordedPoints, true)).toBeNull();
+  expect(extractFromPoints(recordedPoints, true)).toBeNull();
 });
 
 test('a track without times is not a recording', () => {
-  expect(extract(track)).toBeNull();
+  expect(extractFromPoints(track)).toBeNull();
 });
 
 test('a recording needs a time on 90% of its points', () => {
-  expect(extract(removeEveryNthTime(11))).not.toBeNull();
-  expect(extract(removeEveryNthTime(9))).toBeNull();
+  expect(extractFromPoints(removeEveryNthTime(11))).not.toBeNull();
+  expect(extractFromPoints(removeEveryNthTime(9))).toBeNull();
 });
 
 test('a track with the same time on every point is not a recording', () => {
-  expect(extract(track.map((point) => ({ ...point, time: START_AT })))).toBeNull();
+  expect(extractFromPoints(track.map((point) => ({ ...point, time: START_AT })))).toBeNull();
 });
 
 test('most intervals of a recording are within 0.1 s of a whole second', () => {
-  expect(extract(delayEveryOtherPoint(100))).not.toBeNull();
-  expect(extract(delayEveryOtherPoint(101))).toBeNull();
+  expect(extractFromPoints(delayEveryOtherPoint(100))).not.toBeNull();
+  expect(extractFromPoints(delayEveryOtherPoint(101))).toBeNull();
 });
 
 test('a track at a constant speed is not a recording, even with a scheduled pause', () => {
   const stops = [{ atM: 5000, durationS: 900 }];
-  expect(extract(recordRide(track, { getSpeedKmh: () => 20, stops }))).toBeNull();
+  expect(extractFromPoints(recordRide(track, { getSpeedKmh: () => 20, stops }))).toBeNull();
 });
 
 test('a ride that holds its median speed for only 70% of its distance is a recording', () => {
   const points = recordRide(track, { getSpeedKmh: (atM) => (atM < 7000 ? 30 : 25) });
-  expect(extract(points)).not.toBeNull();
+  expect(extractFromPoints(points)).not.toBeNull();
+});
+
+test('a track with a mean speed over 120 km/h is not a recording', () => {
+  expect(extractFromPoints(recordRide(track, { speedKmh: 115 }))).not.toBeNull();
+  expect(extractFromPoints(recordRide(track, { speedKmh: 125 }))).toBeNull();
 });

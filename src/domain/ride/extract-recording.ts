@@ -4,12 +4,15 @@ import type { IncrementalTask } from '../incremental-task';
 import { buildRecording } from './build-recording';
 import type { Recording } from './recording';
 import type { TrackPoint } from '../route/route-geometry';
+import { KMH_PER_MS } from '../units/speed';
 
 const MIN_TIMED_POINT_RATIO = 0.9;
 const WHOLE_SECOND_TOLERANCE_MILLISECONDS = 100;
 const SPEED_STRETCH_LENGTH_M = 200;
 const UNIFORM_SPEED_TOLERANCE_RATIO = 0.05;
 const MIN_UNIFORM_STRETCH_RATIO = 0.8;
+/** Some converters put one second between all points, however far apart they are. */
+const MAX_MEAN_SPEED_MS = 120 / KMH_PER_MS;
 const POINTS_PER_STEP = 10_000;
 
 /** A device gives nearly every point a time, at intervals of whole seconds. */
@@ -54,5 +57,6 @@ export function* extractRecording(
 ): IncrementalTask<Recording | null> {
   if (isCourse || !(yield* hasDeviceTimestamps(points))) return null;
   const recording = yield* buildRecording(points);
-  return recording && !hasUniformSpeed(recording) ? recording : null;
+  if (!recording || recording.distanceM > MAX_MEAN_SPEED_MS * recording.movingTimeS) return null;
+  return hasUniformSpeed(recording) ? null : recording;
 }

@@ -4,17 +4,18 @@ import type { MeasuredPosition, TrackPoint } from '../route/route-geometry';
 
 /** Stop detection needs no finer resolution, and its cost grows with the points per second. */
 const MIN_INTERVAL_S = 0.5;
-/** A longer interval is a device clock that was corrected, not a stop. */
-const MAX_INTERVAL_S = 24 * 3600;
+/** A tour can have rest days. A longer interval is a device clock that was corrected. */
+const MAX_INTERVAL_MILLISECONDS = 7 * 24 * 3600 * 1000;
 const POINTS_PER_STEP = 2000;
 
 export interface TimedPoint extends MeasuredPosition {
   elevationM: number | null;
+  time: number;
   /** Time since the first point, strictly ascending. */
   elapsedTimeS: number;
 }
 
-/** The points that have a time. An interval that runs backwards or exceeds a day counts as 0 s. */
+/** The points that have a time. An interval that runs backwards or exceeds a week counts as 0 s. */
 export function* listTimedPoints(points: readonly TrackPoint[]): IncrementalTask<TimedPoint[]> {
   const timedPoints: TimedPoint[] = [];
   let previous: TimedPoint | undefined;
@@ -29,12 +30,12 @@ export function* listTimedPoints(points: readonly TrackPoint[]): IncrementalTask
 
     const interval = time - (previousTime ?? time);
     previousTime = time;
-    if (interval > 0 && interval <= MAX_INTERVAL_S * 1000) elapsedMilliseconds += interval;
+    if (interval > 0 && interval <= MAX_INTERVAL_MILLISECONDS) elapsedMilliseconds += interval;
     const elapsedTimeS = elapsedMilliseconds / 1000;
     if (previous && elapsedTimeS - previous.elapsedTimeS < MIN_INTERVAL_S) continue;
 
     const distanceM = previous ? previous.distanceM + computeDistanceM(previous, point) : 0;
-    previous = { lat, lon, elevationM, distanceM, elapsedTimeS };
+    previous = { lat, lon, elevationM, distanceM, time, elapsedTimeS };
     timedPoints.push(previous);
   }
   return timedPoints;

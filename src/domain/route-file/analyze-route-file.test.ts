@@ -2,10 +2,12 @@ import { gzipSync } from 'node:zlib';
 
 import { attempt } from 'es-toolkit';
 import * as fc from 'fast-check';
+import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
 import { writeDeeplyNestedGpx } from '@dev/fixtures/hostile-files';
 import { writeFit, writeGpx, writeTcx } from '@dev/fixtures/route-files';
+import { shiftTrackEast } from '@dev/fixtures/track-edits';
 import { generateTrack } from '@dev/fixtures/tracks';
 
 import { analyzeRouteFile } from './analyze-route-file';
@@ -37,6 +39,7 @@ describe.each([
   { format: 'FIT', bytes: writeFit(track) },
   { format: 'gzipped GPX', bytes: gzipSync(writeGpx(track)) },
   { format: 'gzipped FIT', bytes: gzipSync(writeFit(track)) },
+  { format: 'zipped FIT', bytes: zipSync({ 'ride.fit': writeFit(track) }, { mtime: startedAt }) },
 ])('a recorded $format file', ({ bytes }) => {
   const offsets = fc.nat(bytes.length - 1);
 
@@ -78,12 +81,27 @@ test.each([
   expect(analyzeBytes(writeFile(track, { isCourse: true })).recording).toBeNull();
 });
 
+test('a GPS spike in a recording adds no distance to the route', () => {
+  const bytes = writeGpx(shiftTrackEast(track, 50_000, 30, 31));
+
+  expect(analyzeBytes(bytes).geometry.distanceM).toBeCloseTo(3000, -2);
+});
+
+test('a plan keeps a long first leg, however fast its generated times make it', () => {
+  const plan = generateTrack({ distanceM: 10_000 })
+    .toSpliced(1, 100)
+    .map((point, index) => ({ ...point, time: startedAt + 1000 * index }));
+
+  expect(analyzeBytes(writeGpx(plan)).geometry.distanceM).toBe(10_000);
+});
+
 test.each([
   { file: 'a TCX without points', bytes: writeTcx([]), code: 'no-track-points' },
   { file: 'a FIT without records', bytes: writeFit([]), code: 'no-track-points' },
   { file: 'a GPX with one point', bytes: writeGpx(track.slice(0, 1)), code: 'no-track-points' },
   { file: 'an empty file', bytes: new Uint8Array(), code: 'unsupported-format' },
   { file: 'KML', bytes: Buffer.from('<kml><Document/></kml>'), code: 'unsupported-format' },
+  { file: 'a web page', bytes: Buffer.from('<!DOCTYPE html><html>'), code: 'unsupported-format' },
   { file: 'GeoJSON', bytes: Buffer.from('{"type":"LineString"}'), code: 'unsupported-format' },
   { file: 'deeply nested XML', bytes: writeDeeplyNestedGpx(100_000), code: 'unsupported-format' },
   { file: 'a file over 20 MB', bytes: new Uint8Array(MAX_FILE_SIZE_BYTES + 1), code: 'too-large' },

@@ -5,6 +5,7 @@ const SIGNATURE = '.FIT';
 const SIGNATURE_OFFSET = 8;
 const DATA_SIZE_OFFSET = 4;
 const MIN_HEADER_SIZE = 12;
+const CHECKSUM_SIZE = 2;
 
 const COMPRESSED_TIME_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
@@ -12,6 +13,8 @@ const DEVELOPER_FIELDS_FLAG = 0x20;
 const FIELD_COUNT_OFFSET = 5;
 const FIELD_DEFINITION_SIZE = 3;
 const RECORD_MESSAGE_NUMBER = 20;
+/** Local type 0 is an event (21) with one field: a timestamp (253) of 4 bytes. */
+const TIMESTAMP_DEFINITION = [DEFINITION_FLAG, 0, 0, 21, 0, 1, 253, 4, 0x86];
 
 interface Definition {
   bytes: Uint8Array;
@@ -24,21 +27,22 @@ export type Definitions = Map<number, Definition>;
 
 interface MessageFrame {
   endOffset: number;
-  /** A track point whose time is not compressed to an offset from that of an earlier message. */
-  isSelfContainedRecord: boolean;
+  /** Whether the message is a track point. */
+  isRecord: boolean;
 }
 
 export function isFitFile(bytes: Uint8Array): boolean {
   return String.fromCodePoint(...bytes.subarray(SIGNATURE_OFFSET, MIN_HEADER_SIZE)) === SIGNATURE;
 }
 
-/** The bytes of the messages, and whether the file has as many as its header declares. */
+/** The bytes of the messages, whether their size is the declared one, and the bytes after the file. */
 export function extractMessageData(bytes: Uint8Array) {
   const headerSize = bytes[0] ?? 0;
   const dataSize = new DataView(bytes.buffer, bytes.byteOffset).getUint32(DATA_SIZE_OFFSET, true);
   // A device writes the size last, so an unfinished recording declares 0.
   const data = bytes.subarray(headerSize, dataSize === 0 ? undefined : headerSize + dataSize);
-  return { data, hasDeclaredSize: data.length === dataSize };
+  const trailingBytes = bytes.subarray(headerSize + data.length + CHECKSUM_SIZE);
+  return { data, hasDeclaredSize: data.length === dataSize, trailingBytes };
 }
 
 /** A FIT file without a checksum that holds `messages`, and has the version of `source`. */
@@ -53,6 +57,13 @@ export function assembleFitFile(source: Uint8Array, messages: Uint8Array[]): Arr
     offset += message.length;
   }
   return file.buffer;
+}
+
+/** Messages that set the time from which a following compressed time is an offset. */
+export function createTimestampMessages(fitTimestamp: number): Uint8Array[] {
+  const message = new Uint8Array(5);
+  new DataView(message.buffer).setUint32(1, fitTimestamp, true);
+  return [Uint8Array.from(TIMESTAMP_DEFINITION), message];
 }
 
 /** A count, then three bytes for each field, of which the second is its size. */
@@ -97,12 +108,12 @@ export function readMessageFrame(
     const definition = readDefinition(data, offset);
     if (!definition) return null;
     definitions.set(localType, definition);
-    return { endOffset: offset + definition.bytes.length, isSelfContainedRecord: false };
+    return { endOffset: offset + definition.bytes.length, isRecord: false };
   }
 
   const definition = definitions.get(localType);
   if (!definition || flags & DEVELOPER_FIELDS_FLAG) return null;
   const endOffset = offset + 1 + definition.dataSize;
   if (endOffset > data.length) return null;
-  return { endOffset, isSelfContainedRecord: definition.isRecord && !hasCompressedTime };
+  return { endOffset, isRecord: definition.isRecord };
 }

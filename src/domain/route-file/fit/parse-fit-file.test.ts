@@ -45,6 +45,20 @@ test('a course is marked as one, and has its name', () => {
   });
 });
 
+test('chained files are merged in order', () => {
+  const chain = Buffer.concat([writeFit(track.slice(0, 100)), writeFit(track.slice(100))]);
+
+  expect(parseBytes(chain).points.map(({ time }) => time)).toEqual(track.map(({ time }) => time));
+});
+
+test('a chain is read up to its first damaged file', () => {
+  const undefinedMessage = Uint8Array.of(5);
+  const damagedFile = new Uint8Array(assembleFitFile(writeFit([]), [undefinedMessage]));
+  const chain = Buffer.concat([damagedFile, new Uint8Array(CHECKSUM_SIZE), writeFit(track)]);
+
+  expect(parseBytes(chain)).toMatchObject({ points: [], isIncomplete: true });
+});
+
 test('a file cut inside its last message gives the earlier points', () => {
   const file = parseBytes(writeFit(track).subarray(0, -CHECKSUM_SIZE - 1));
 
@@ -107,21 +121,21 @@ describe('big-endian messages', () => {
   });
 
   test('are read up to the batch that the decoder rejects', () => {
-    const records = range(1000).map(() => `00 ${POSITION}`);
+    const records = range(3000).map(() => `00 ${POSITION}`);
     const definitionWithReservedBits = '50 01 01 0014 00';
     const file = parseMessages(RECORD_DEFINITION, ...records, definitionWithReservedBits);
 
-    expect(file.points.length).toBeGreaterThan(500);
+    expect(file.points.length).toBeGreaterThan(1500);
     expect(file.isIncomplete).toBe(true);
   });
 
   test('keep compressed times beyond the size of a batch', () => {
     const timedRecord = ['41 00 01 0014 03 fd0486 000485 010485', `01 40000000 ${POSITION}`];
-    const compressedRecords = range(1, 1001).map(
+    const compressedRecords = range(1, 30_001).map(
       (second) => `${(0x80 + (second % 32)).toString(16)} ${POSITION}`,
     );
     const { points } = parseMessages(RECORD_DEFINITION, ...timedRecord, ...compressedRecords);
 
-    expect(points.at(-1).time).toBe(FIT_EPOCH + (2 ** 30 + 1000) * 1000);
+    expect(points.at(-1).time).toBe(FIT_EPOCH + (2 ** 30 + 30_000) * 1000);
   });
 });

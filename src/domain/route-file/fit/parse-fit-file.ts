@@ -1,29 +1,39 @@
 import { attempt } from 'es-toolkit';
-import FitParser, { type ParsedFit } from 'fit-file-parser';
+import FitParser, { FitEncoder, type ParsedFit } from 'fit-file-parser';
 
 import {
   assembleFitFile,
+  createTimestampMessages,
   type Definitions,
   extractMessageData,
+  isFitFile,
   readMessageFrame,
 } from './fit-framing';
 import type { IncrementalTask } from '../../incremental-task';
 import type { ParsedRouteFile } from '../parsed-route-file';
 import { createTrackPoint, validateElevation } from '../track-point';
 
-const TARGET_BATCH_SIZE_BYTES = 4 * 1024;
-const MAX_BATCH_SIZE_BYTES = 256 * 1024;
+const TARGET_BATCH_SIZE_BYTES = 16 * 1024;
+const MAX_BATCH_SIZE_BYTES = 24 * 1024;
 
-/** A batch ends where the next one needs no earlier time, or else at an invalid message. */
+/** A batch ends after a record, whose time the next batch can need, or at an invalid message. */
 function findBatchEnd(data: Uint8Array, startOffset: number, definitions: Definitions): number {
   let offset = startOffset;
   while (offset - startOffset < MAX_BATCH_SIZE_BYTES) {
     const frame = readMessageFrame(data, offset, definitions);
-    const isFull = offset - startOffset >= TARGET_BATCH_SIZE_BYTES;
-    if (!frame || (isFull && frame.isSelfContainedRecord)) break;
+    if (!frame) break;
     offset = frame.endOffset;
+    if (frame.isRecord && offset - startOffset >= TARGET_BATCH_SIZE_BYTES) break;
   }
   return offset;
+}
+
+/** The messages that restore the decoder to its state after `previousBatch`. */
+function listStateMessages(definitions: Definitions, previousBatch: ParsedFit | undefined) {
+  const timestamp = previousBatch?.records?.at(-1)?.timestamp;
+  const timestampMessages =
+    timestamp instanceof Date ? createTimestampMessages(FitEncoder.toFitTimestamp(timestamp)) : [];
+  return [...timestampMessages, ...Array.from(definitions.values(), ({ bytes }) => bytes)];
 }
 
 /** Undefined if the decoder rejects the file, by its callback or by throwing. */
@@ -53,23 +63,40 @@ function addBatch(file: ParsedRouteFile, batch: ParsedFit) {
 /**
  * fit-file-parser decodes a whole file in one blocking call, and gives nothing for a damaged one.
  * So it is given the valid messages in small batches, each assembled into a FIT file of its own.
+ * Returns whether all of `data` was decoded.
  */
-export function* parseFitFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFile> {
-  const { data, hasDeclaredSize } = extractMessageData(bytes);
-  const file = { name: null, points: [], isCourse: false, isIncomplete: !hasDeclaredSize };
+function* addMessages(
+  file: ParsedRouteFile,
+  source: Uint8Array,
+  data: Uint8Array,
+): IncrementalTask<boolean> {
   const definitions: Definitions = new Map();
+  let batch: ParsedFit | undefined;
   let offset = 0;
 
   while (offset < data.length) {
-    const earlierDefinitions = [...definitions.values()].map((definition) => definition.bytes);
+    const stateMessages = listStateMessages(definitions, batch);
     const endOffset = findBatchEnd(data, offset, definitions);
-    const messages = [...earlierDefinitions, data.subarray(offset, endOffset)];
-    const batch = decodeFitFile(assembleFitFile(bytes, messages));
-    if (!batch || endOffset === offset) return { ...file, isIncomplete: true };
+    const messages = [...stateMessages, data.subarray(offset, endOffset)];
+    batch = decodeFitFile(assembleFitFile(source, messages));
+    if (!batch || endOffset === offset) return false;
 
     addBatch(file, batch);
     offset = endOffset;
     yield;
+  }
+  return true;
+}
+
+/** The format allows a chain of several files in one. Their points are merged in order. */
+export function* parseFitFile(bytes: Uint8Array): IncrementalTask<ParsedRouteFile> {
+  const file: ParsedRouteFile = { name: null, points: [], isCourse: false, isIncomplete: false };
+  let source = bytes;
+  while (isFitFile(source)) {
+    const { data, hasDeclaredSize, trailingBytes } = extractMessageData(source);
+    const isDecoded = yield* addMessages(file, source, data);
+    if (!isDecoded || !hasDeclaredSize) return { ...file, isIncomplete: true };
+    source = trailingBytes;
   }
   return file;
 }

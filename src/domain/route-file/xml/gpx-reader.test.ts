@@ -23,6 +23,22 @@ describe('points', () => {
     });
   });
 
+  test('can have decimal commas', () => {
+    const point = '<trkpt lat="52,25" lon="-5,5"><ele>3,5</ele></trkpt>';
+
+    expect(parseGpx(writeTrack(point)).points[1]).toMatchObject({
+      lat: 52.25,
+      lon: -5.5,
+      elevationM: 3.5,
+    });
+  });
+
+  test('take nothing from a waypoint that follows them', () => {
+    const { points } = parseGpx(`${writeTrack('')}<wpt lat="3" lon="5"><ele>7</ele></wpt>`);
+
+    expect(points[1].elevationM).toBeNull();
+  });
+
   test('of several tracks are merged in order', () => {
     expect(parseLatitudes(writeTrack('') + writeTrack('<trkpt lat="3" lon="5"/>'))).toEqual([
       1, 2, 1, 3, 2,

@@ -12,11 +12,25 @@ function addPoint(points: TrackPoint[], { lat, lon }: XmlAttributes) {
   return point;
 }
 
-export function createGpxReader(): XmlTrackReader {
+export function createGpxReader(getParentName: () => string): XmlTrackReader {
   const trackPoints: TrackPoint[] = [];
   const routePoints: TrackPoint[] = [];
-  const namesByParent = new Map<string | undefined, string | null>();
+  const namesByParent = new Map<string, string | null>();
   let currentPoint: TrackPoint | null = null;
+
+  // The first value wins, because an extension of the point can reuse an element name.
+  function setElevation(text: string) {
+    if (currentPoint) currentPoint.elevationM ??= validateElevation(parseXmlNumber(text));
+  }
+
+  function setTime(text: string) {
+    if (currentPoint) currentPoint.time ??= parseXmlTime(text);
+  }
+
+  function createNameHandler(parentName: string) {
+    if (namesByParent.get(parentName)) return null;
+    return (text: string) => namesByParent.set(parentName, parseXmlName(text));
+  }
 
   return {
     openElement(name, attributes) {
@@ -24,23 +38,23 @@ export function createGpxReader(): XmlTrackReader {
         case 'trkpt':
           currentPoint = addPoint(trackPoints, attributes);
           break;
+        case 'ele':
+          return setElevation;
+        case 'time':
+          return setTime;
+        case 'name':
+          return createNameHandler(getParentName());
         case 'rtept':
           currentPoint = addPoint(routePoints, attributes);
           break;
         // Garmin keeps the road between two route points in this extension.
         case 'rpt':
           addPoint(routePoints, attributes);
+          break;
+        case 'wpt':
+          currentPoint = null;
       }
-    },
-
-    closeElement(name, text, parentName) {
-      if (parentName === 'trkpt' || parentName === 'rtept') {
-        if (!currentPoint) return;
-        if (name === 'ele') currentPoint.elevationM = validateElevation(parseXmlNumber(text));
-        else if (name === 'time') currentPoint.time = parseXmlTime(text);
-      } else if (name === 'name' && !namesByParent.get(parentName)) {
-        namesByParent.set(parentName, parseXmlName(text));
-      }
+      return null;
     },
 
     getResult() {

@@ -46,6 +46,12 @@ test('gives the points of a truncated file, and marks it as incomplete', () => {
   expect(file).toMatchObject({ points: [{ lat: 1 }, { lat: 2 }], isIncomplete: true });
 });
 
+test('merges documents that were joined into one file', () => {
+  const text = '<?xml version="1.0"?><gpx><trk><trkpt lat="1" lon="5"/></trk></gpx>\n';
+
+  expect(parseText(text.repeat(3)).points).toHaveLength(3);
+});
+
 test('does not expand the entities of a DTD', () => {
   expect(runToCompletion(parseXmlFile(writeEntityExpansionGpx())).name).toBe('&entity9;');
 });

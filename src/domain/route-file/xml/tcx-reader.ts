@@ -5,7 +5,7 @@ import { createTrackPoint, validateElevation } from '../track-point';
 
 const createEmptyFields = () => ({ lat: '', lon: '', elevation: '', time: '' });
 
-export function createTcxReader(): XmlTrackReader {
+export function createTcxReader(getParentName: () => string): XmlTrackReader {
   const points: TrackPoint[] = [];
   let courseName: string | null = null;
   let isCourse = false;
@@ -19,32 +19,34 @@ export function createTcxReader(): XmlTrackReader {
     points.push(point);
   }
 
+  function setCourseName(text: string) {
+    courseName ??= parseXmlName(text);
+  }
+
   return {
     openElement(name) {
-      if (name === 'Trackpoint') fields = createEmptyFields();
-      else if (name === 'Course') isCourse = true;
+      switch (name) {
+        case 'Trackpoint':
+          fields = createEmptyFields();
+          break;
+        case 'LatitudeDegrees':
+          return (text) => (fields.lat = text);
+        case 'LongitudeDegrees':
+          return (text) => (fields.lon = text);
+        case 'AltitudeMeters':
+          return (text) => (fields.elevation = text);
+        case 'Time':
+          return (text) => (fields.time = text);
+        case 'Name':
+          return getParentName() === 'Course' ? setCourseName : null;
+        case 'Course':
+          isCourse = true;
+      }
+      return null;
     },
 
-    closeElement(name, text, parentName) {
-      switch (name) {
-        case 'LatitudeDegrees':
-          fields.lat = text;
-          break;
-        case 'LongitudeDegrees':
-          fields.lon = text;
-          break;
-        case 'AltitudeMeters':
-          fields.elevation = text;
-          break;
-        case 'Time':
-          fields.time = text;
-          break;
-        case 'Trackpoint':
-          addPoint();
-          break;
-        case 'Name':
-          if (parentName === 'Course') courseName ??= parseXmlName(text);
-      }
+    closeElement(name) {
+      if (name === 'Trackpoint') addPoint();
     },
 
     getResult: () => ({ name: courseName, points, isCourse }),

@@ -2,10 +2,13 @@ import type { ParsedRouteFile } from '../parsed-route-file';
 
 export type XmlAttributes = Partial<Record<string, string>>;
 
+export type TextHandler = (text: string) => void;
+
 /** Collects one file's track from XML events. Element names come without their namespace prefix. */
 export interface XmlTrackReader {
-  openElement: (name: string, attributes: XmlAttributes) => void;
-  /** `text` is only meaningful for an element without child elements. */
-  closeElement: (name: string, text: string, parentName: string | undefined) => void;
+  /** Returns the handler of the element's text, or null if that text is not needed. */
+  openElement: (name: string, attributes: XmlAttributes) => TextHandler | null;
+  /** Called for the elements that have no text handler. */
+  closeElement?: (name: string) => void;
   getResult: () => Omit<ParsedRouteFile, 'isIncomplete'>;
 }

@@ -1,12 +1,15 @@
-/** NaN for missing or blank text, which `Number` alone reads as 0. */
+const TIME_WITHOUT_OFFSET_PATTERN = /[T ][\d.:]+$/;
+
+/** Accepts a decimal comma. NaN for missing or blank text, which `Number` alone reads as 0. */
 export function parseXmlNumber(text = ''): number {
-  const value = Number(text);
-  return value === 0 && text.trim() === '' ? Number.NaN : value;
+  return Number(text) || (text.trim() === '' ? Number.NaN : Number(text.replace(',', '.')));
 }
 
+/** A time without an offset is UTC in GPX and TCX, but local time to `Date.parse`. */
 export function parseXmlTime(text: string): number | null {
-  const time = Date.parse(text.trim());
-  return Number.isNaN(time) ? null : time;
+  const value = text.trim();
+  const hasOffset = value.endsWith('Z') || !TIME_WITHOUT_OFFSET_PATTERN.test(value);
+  return Date.parse(hasOffset ? value : `${value}Z`) || null;
 }
 
 export function parseXmlName(text: string): string | null {

@@ -5,9 +5,9 @@ import { expect, test } from 'vitest';
 import { writeGpx } from '@dev/fixtures/route-files';
 import { generateTrack } from '@dev/fixtures/tracks';
 
-import { MAX_FILE_SIZE_BYTES } from './file-size-limit';
 import { unpackGzip } from './gzip';
-import { runToCompletion } from '../incremental-task';
+import { runToCompletion } from '../../incremental-task';
+import { MAX_FILE_SIZE_BYTES } from '../file-size-limit';
 
 const content = Buffer.from(writeGpx(generateTrack({ shape: 'loop' })));
 const unpackArchive = (archive: Uint8Array) => Buffer.from(runToCompletion(unpackGzip(archive)));
@@ -37,6 +37,14 @@ test('refuses in its first step an archive that declares a size over the limit',
 
 test('refuses an archive that passes the limit but declares a size of 0', () => {
   const archive = Buffer.concat([gzipSync(new Uint8Array(MAX_FILE_SIZE_BYTES + 1)), gzipSync('')]);
+
+  expect(() => unpackArchive(archive)).toThrow(expect.objectContaining({ code: 'too-large' }));
+});
+
+test('refuses an archive that hides a far larger size before it has unpacked the limit', () => {
+  const archive = gzipSync(new Uint8Array(3 * MAX_FILE_SIZE_BYTES));
+  // Each 1,000 bytes unpack to about 1 MB. Invalid data follows, and a declared size of 0.
+  archive.fill(0xff, 10_000).fill(0, archive.length - 4);
 
   expect(() => unpackArchive(archive)).toThrow(expect.objectContaining({ code: 'too-large' }));
 });
