@@ -80,8 +80,11 @@ test('--calibrate fits the pace to a ride', () => {
 test.each([
   ['--weather', '{"wind":5}'],
   ['--weather', 'calm'],
+  ['--weather', '{"windMs":-3}'],
   ['--profile', '{"speed":30}'],
   ['--start', 'tomorrow'],
+  ['--replay', 'missing.fit'],
+  ['--calibrate', 'missing.fit'],
 ])('%s %s is refused with the name of the option', (option, value) => {
   expect(() => runInspect(routeFile, option, value)).toThrow(option.slice(2));
 });

@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 
-import { pick } from 'es-toolkit';
+import { attempt, pick } from 'es-toolkit';
 
 import { calibrateProfile } from '@/domain/calibration/calibrate-profile';
 import { computeGradeBins } from '@/domain/calibration/grade-bins';
@@ -36,9 +36,10 @@ function analyzeFile(path: string) {
 
 function calibrateFromFiles({ calibrate: paths, profile }: InspectOptions) {
   const rides = paths.map((path) => {
-    const { recording } = analyzeFile(path);
-    if (!recording) throw new Error(`--calibrate ${path} is not a recording.`);
-    return { bins: runToCompletion(computeGradeBins(recording)) };
+    const [, file] = attempt(() => analyzeFile(path));
+    if (!file?.recording)
+      throw new Error(`--calibrate ${path} is not a GPX, TCX or FIT recording.`);
+    return { bins: runToCompletion(computeGradeBins(file.recording)) };
   });
   const result = runToCompletion(calibrateProfile(profile, rides));
   if (!result.calibration) {

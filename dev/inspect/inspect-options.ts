@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { forecastSampleSchema } from '@ridevane/api-schema/forecast';
@@ -22,14 +23,28 @@ const profileSchema = z
   .transform((fields): unknown => ({ ...DEFAULT_RIDER_PROFILE, ...fields }))
   .pipe(settingsSchema.shape.profile);
 
+const magnitudeSchema = z.number().nonnegative().nullable();
+const weatherSchema = forecastSampleSchema
+  .extend({ windMs: magnitudeSchema, gustMs: magnitudeSchema, precipMm: magnitudeSchema })
+  .partial()
+  .strict();
+
+const instantSchema = z.iso
+  .datetime({ offset: true, error: 'Expected an instant such as 2027-06-15T10:00:00Z' })
+  .transform(Date.parse);
+
+const ridePathSchema = z
+  .string()
+  .refine(existsSync, { error: ({ input }) => `RIDE_FILE "${String(input)}" does not exist` });
+
 const optionsSchema = z.object({
   files: z.array(z.string()).min(1, 'Expected at least one FILE'),
   'out-and-back': z.boolean().default(false),
-  weather: jsonSchema.pipe(forecastSampleSchema.partial().strict()).optional(),
-  start: z.iso.datetime({ offset: true }).transform(Date.parse).optional(),
+  weather: jsonSchema.pipe(weatherSchema).optional(),
+  start: instantSchema.optional(),
   profile: jsonSchema.pipe(profileSchema).default(DEFAULT_RIDER_PROFILE),
-  replay: z.string().optional(),
-  calibrate: z.array(z.string()).default([]),
+  replay: ridePathSchema.optional(),
+  calibrate: z.array(ridePathSchema).default([]),
 });
 
 export type InspectOptions = z.infer<typeof optionsSchema>;
