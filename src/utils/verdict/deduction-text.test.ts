@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { US_UNITS } from '@/domain/units/units';
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
+import { generateGeometry } from '@dev/fixtures/tracks';
 
 import { describeDeduction } from './deduction-text';
 
@@ -21,7 +22,11 @@ test.each([
     { weather: { precipProb: 20 } },
   ],
   ['Temperature', 'Feels like 41°F. Ideal is 50°F to 72°F.', { weather: { apparentC: 5 } }],
-  ['Darkness', '1 h of riding between sunset and sunrise.', { startAt: Date.parse('2027-06-15') }],
+  [
+    'Darkness',
+    '37 min of riding between sunset and sunrise.',
+    { geometry: generateGeometry({ distanceM: 17_000 }), startAt: Date.parse('2027-06-15') },
+  ],
   [
     'Forecast certainty',
     'Wind forecasts differ by about 9 mph.',

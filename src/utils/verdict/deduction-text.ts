@@ -2,9 +2,9 @@ import type { Units } from '@/domain/units/units';
 import { COMFORTABLE_APPARENT_C } from '@/domain/verdict/measure-ride';
 import type { Deduction, DeductionFactor, RideFigures, Verdict } from '@/domain/verdict/verdict';
 
-import { formatDuration } from '../format-time';
 import { formatApparentRange, formatTemperatureRange } from './phrases';
 import { nameChance } from './rain-phrase';
+import { formatMovingTime } from '../route-detail/ride-timing-text';
 import { formatRain, formatSpeedMs } from '../units/format-measurement';
 import { getSpeedMsScale } from '../units/unit-scales';
 
@@ -45,7 +45,7 @@ function explainFactor(factor: DeductionFactor, figures: RideFigures, units: Uni
       return `Feels like ${formatApparentRange(figures, units)}. Ideal is ${comfortable}.`;
     }
     case 'dark':
-      return `${formatDuration(figures.darkTimeS)} of riding between sunset and sunrise.`;
+      return `${formatMovingTime(figures.darkTimeS)} of riding between sunset and sunrise.`;
     case 'certainty':
       return `Wind forecasts differ by about ${formatSpeedMs(figures.meanWindSpreadMs ?? 0, units)}.`;
   }

@@ -108,7 +108,11 @@ describe('a flag leads, then a capped condition', () => {
 });
 
 test('a night ride says how long it is dark', () => {
-  expect(getSentence({ startAt: Date.parse('2027-06-15T00:00Z') })).toContain('1 h in the dark');
+  // 17 km at 27 km/h takes 37 min 47 s, and the duration beside the sentence is truncated too.
+  const geometry = generateGeometry({ distanceM: 17_000 });
+  expect(getSentence({ geometry, startAt: Date.parse('2027-06-15T00:00Z') })).toContain(
+    '37 min in the dark',
+  );
 });
 
 test("any verdict gives one well-formed sentence in the rider's units", () => {

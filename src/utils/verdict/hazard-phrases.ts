@@ -1,8 +1,8 @@
 import type { Units } from '@/domain/units/units';
 import type { CappedCondition, RideFigures, SafetyFlag, Verdict } from '@/domain/verdict/verdict';
 
-import { formatDuration } from '../format-time';
 import { describeLocation } from './phrases';
+import { formatMovingTime } from '../route-detail/ride-timing-text';
 import { formatRain, formatSpeedMs, formatTemperature } from '../units/format-measurement';
 
 /** More would not be read at a glance, and "Why this score" lists them all. */
@@ -23,7 +23,7 @@ export function nameCondition(condition: CappedCondition, figures: RideFigures, 
     case 'cold':
       return `a chill that feels like ${formatTemperature(figures.minApparentC, units)}`;
     case 'dark':
-      return `${formatDuration(figures.darkTimeS)} in the dark`;
+      return `${formatMovingTime(figures.darkTimeS)} in the dark`;
   }
 }
 
