@@ -4,6 +4,7 @@ import { useAccess } from '@/hooks/entitlement/use-access';
 import { useSettings } from '@/hooks/settings/use-settings';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
+import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { describeRidingHours } from '@/utils/riding-hours/describe-riding-hours';
 import { formatSpeedKmh, formatWeight } from '@/utils/units/format-measurement';
 
@@ -39,7 +40,7 @@ export function RiderSection() {
         <ListRow
           icon="clock"
           title="Riding hours"
-          subtitle={describeRidingHours(ridingHours, uses24HourClock)}
+          subtitle={preventUnitBreaks(describeRidingHours(ridingHours, uses24HourClock))}
           onPress={() => router.navigate('/riding-hours')}
         />
         <ListRow
