@@ -29,11 +29,9 @@ function DeductionRow({ deduction, verdict }: { deduction: Deduction; verdict: V
   const { title, detail } = describeDeduction(deduction, verdict, useUnits());
   const { factor, points, maxPoints } = deduction;
   const isCapped = points === maxPoints;
+  const capNote = isCapped ? ' It can’t cost more than this.' : '';
   return (
-    <View
-      accessible
-      aria-label={`${title}, minus ${points}. ${detail}${isCapped ? ' It can’t cost more than this.' : ''}`}
-    >
+    <View accessible aria-label={`${title}, minus ${points}. ${detail}${capNote}`}>
       <ListRow
         icon={FACTOR_ICONS[factor]}
         title={title}

@@ -54,7 +54,7 @@ export function TimetableEntry({ row, verdict, onEdit }: TimetableEntryProps) {
       </View>
       {arrival && <TimetableEventLine verb="Arrive" event={arrival} verdict={verdict} />}
       {stop?.isDepartureMissed ? (
-        <Text variant="small" color="danger">
+        <Text variant="small" color="danger" className="pl-7">
           You get here after the time you planned to leave, so you ride straight on.
         </Text>
       ) : (

@@ -1,7 +1,7 @@
 import { meanBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 
-import { classifySky, isMostlyDark, type Sky } from './classify-sky';
+import { classifySky, isNightRide, type Sky } from './classify-sky';
 import { classifyWind, type WindClass } from '../forecast/wind';
 import type { PreparedRoute } from '../pacing/prepared-route';
 import type { SegmentConditions } from '../pacing/segment-conditions';
@@ -96,7 +96,7 @@ export function buildRideScene(
     halves: halves.map((half) => simplifyHalf(half, extentM * SIMPLIFY_TOLERANCE_RATIO)),
     elevationsM: samples.flatMap(({ segment }) => segment.elevationM ?? []),
     sky: classifySky(verdict),
-    isNight: isMostlyDark(verdict),
+    isNight: isNightRide(verdict),
     wind: computeMeanWind(samples),
   };
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
+import { generateGeometry } from '@dev/fixtures/tracks';
 
 import { classifySky } from './classify-sky';
 
@@ -19,4 +20,13 @@ test.each([
 
 test('a dry ride in the dark has the night sky', () => {
   expect(classifySky(evaluateScenario({ startAt: MIDNIGHT }).verdict)).toBe('night');
+});
+
+test('a day-long ride that starts two hours before sunrise has the night sky', () => {
+  const { verdict } = evaluateScenario({
+    geometry: generateGeometry({ distanceM: 200_000 }),
+    startAt: Date.parse('2027-06-16T03:15:00+02:00'),
+  });
+
+  expect(classifySky(verdict)).toBe('night');
 });

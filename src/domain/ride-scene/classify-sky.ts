@@ -7,8 +7,9 @@ const MIN_HEAT_APPARENT_C = 30;
 /** The forecast has no cloud cover, so a chance of showers stands for it. */
 const MIN_CLOUD_PRECIP_PROB = 25;
 
-export function isMostlyDark({ figures, movingTimeS }: Verdict): boolean {
-  return figures.darkTimeS > movingTimeS / 2;
+/** Includes a capped darkness deduction, so that no sun is drawn above the headline "Dark". */
+export function isNightRide({ cappedConditions, figures, movingTimeS }: Verdict): boolean {
+  return cappedConditions.includes('dark') || figures.darkTimeS > movingTimeS / 2;
 }
 
 /** The one condition that characterises a ride, most severe first. */
@@ -16,7 +17,7 @@ export function classifySky(verdict: Verdict): Sky {
   const flagKinds = new Set(verdict.flags.map(({ kind }) => kind));
   if (flagKinds.has('thunder')) return 'storm';
   if (verdict.figures.expectedRainMm >= MIN_RAIN_MM) return 'rain';
-  if (isMostlyDark(verdict)) return 'night';
+  if (isNightRide(verdict)) return 'night';
   if (flagKinds.has('freeze')) return 'frost';
   if (verdict.figures.maxApparentC >= MIN_HEAT_APPARENT_C) return 'heat';
   return (verdict.figures.maxPrecipProb ?? 0) >= MIN_CLOUD_PRECIP_PROB ? 'cloud' : 'clear';

@@ -9,7 +9,7 @@ test('the start plus the duration is the finish', () => {
   // From 10:00, 40 km at 27 km/h takes 1 h 28 min 53 s.
   const { verdict } = evaluateScenario({ geometry: generateGeometry({ distanceM: 40_000 }) });
 
-  expect(describeRideTiming(verdict, true)).toEqual(['1 h 28 min', 'finish 11:28']);
+  expect(describeRideTiming(verdict, true)).toEqual(['1 h 28 min', 'finish\u00A011:28']);
 });
 
 test('a stop delays the finish but is not counted in the duration', () => {
@@ -20,7 +20,7 @@ test('a stop delays the finish but is not counted in the duration', () => {
     ],
   });
 
-  expect(describeRideTiming(verdict, true)).toEqual(['1 h 28 min plus stops', 'finish 19:28']);
+  expect(describeRideTiming(verdict, true)).toEqual(['1 h 28 min plus stops', 'finish\u00A019:28']);
 });
 
 test('two legs of 10 min 40 s add up to 21 min', () => {

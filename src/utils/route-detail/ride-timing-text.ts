@@ -23,6 +23,6 @@ export function describeRideTiming(
   const hasStops = Math.round(elapsedTimeS - movingTimeS) > 0;
   return [
     formatMovingTime(movingTimeS) + (hasStops ? ' plus stops' : ''),
-    `finish ${formatRideTime(finishAt, { timeZone, uses24HourClock }, startAt)}`,
+    `finish\u00A0${formatRideTime(finishAt, { timeZone, uses24HourClock }, startAt)}`,
   ];
 }
