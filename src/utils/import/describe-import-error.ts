@@ -19,7 +19,7 @@ export function describeImportError(code: RouteImportErrorCode, units: Units) {
       return {
         title: NO_TRACK_POINTS_TITLE,
         detail:
-          'This isn’t a GPX, TCX or FIT file. It may be damaged, a saved web page or a ZIP of several files. Unzip it, or export the route again in one of those formats.',
+          'This isn’t a GPX, TCX or FIT file. It may be empty, damaged, a saved web page or a ZIP of several files. Export the route again on its own, in one of those formats.',
       };
     case 'too-large':
       return {
