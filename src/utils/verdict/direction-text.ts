@@ -12,7 +12,7 @@ export function describeDirectionAdvantage(advantage: DirectionAdvantage): strin
     case 'avoids-flag':
       return `The other way round is forecast to miss ${AVOIDED_HAZARDS[advantage.flag]}.`;
     case 'higher-score':
-      return `The other way round scores ${advantage.score}, ${advantage.scoreGain} points more.`;
+      return `The other way round scores ${advantage.score}, which is ${advantage.scoreGain} points more.`;
     case 'tailwind-home':
       return 'The other way round finishes with the wind behind you.';
   }
