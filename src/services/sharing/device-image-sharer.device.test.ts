@@ -1,22 +1,27 @@
 import { shareAsync } from 'expo-sharing';
 import { createRef } from 'react';
-import { captureRef } from 'react-native-view-shot';
 
 import { deviceImageSharer } from './device-image-sharer';
 
+const mockWrite = jest.fn();
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((directory, name) => ({ uri: `${directory}/${name}`, write: mockWrite })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: () => Promise.resolve('UE5H') }));
 
-test.each(['/cache/poster.png', 'file:///cache/poster.png'])(
-  'shares a capture at %s as a PNG file URI',
-  async (location) => {
-    jest.mocked(captureRef).mockResolvedValue(location);
+test('writes the capture as binary data', async () => {
+  await deviceImageSharer.shareView(createRef());
 
-    await deviceImageSharer.shareView(createRef());
+  expect(mockWrite).toHaveBeenLastCalledWith('UE5H', { encoding: 'base64' });
+});
 
-    expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/poster.png', {
-      mimeType: 'image/png',
-      UTI: 'public.png',
-    });
-  },
-);
+test('shares a PNG file in the cache directory', async () => {
+  await deviceImageSharer.shareView(createRef());
+
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/ridevane-forecast.png', {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+  });
+});
