@@ -49,3 +49,7 @@ test('the temperature unit is independent of the distance unit', () => {
     '14°C',
   ]);
 });
+
+test('a marker near the start keeps a decimal', () => {
+  expect(formatDistanceMarker(315, METRIC_UNITS)).toBe('km 0.3');
+});

@@ -26,10 +26,10 @@ export function formatDistance(distanceM: number, units: Units): string {
   return formatOnScale(distanceM, scale, scale.fromMetric(distanceM) < 10 ? 1 : 0);
 }
 
-/** A position along a route: "km 42", "mile 26". */
+/** A position along a route: "km 42", "mile 26"; with one decimal below 2 ("km 0.3"). */
 export function formatDistanceMarker(distanceM: number, units: Units): string {
   const distance = getDistanceScale(units).fromMetric(distanceM);
-  return `${MARKER_WORDS[units.distance]} ${formatNumber(distance)}`;
+  return `${MARKER_WORDS[units.distance]} ${formatNumber(distance, distance < 2 ? 1 : 0)}`;
 }
 
 /** "1,250 m", "4,101 ft". */

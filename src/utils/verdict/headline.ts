@@ -9,7 +9,7 @@ export const BAND_LABELS: Record<ScoreBand, string> = {
   bad: 'Bad',
 };
 
-export const FLAG_LABELS: Record<FlagKind, string> = {
+const FLAG_LABELS: Record<FlagKind, string> = {
   thunder: 'Thunderstorms',
   gust: 'Strong gusts',
   freeze: 'Freezing',
