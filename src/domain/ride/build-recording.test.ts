@@ -108,6 +108,12 @@ describe('samples', () => {
     expect(buildFromPoints([{ ...points[0], time: 0 }, ...points])?.startedAt).toBe(startAt);
   });
 
+  test.each([3600, -3600])('one timestamp that is off by %i s makes no stop', (errorS) => {
+    const points = recordRide(track, TEN_METRES_PER_SECOND);
+    points[200].time += 1000 * errorS;
+    expect(buildFromPoints(points)?.stops).toEqual([]);
+  });
+
   test('a track without times gives no recording', () => {
     expect(buildFromPoints(track)).toBeNull();
   });

@@ -15,6 +15,11 @@ export interface TimedPoint extends MeasuredPosition {
   elapsedTimeS: number;
 }
 
+/** One wrong timestamp between two that agree with each other would otherwise read as a stop. */
+function isOutOfSequence(time: number, previousTime: number, nextTime: number): boolean {
+  return previousTime <= nextTime && (time < previousTime || time > nextTime);
+}
+
 /** The points that have a time. An interval that runs backwards or exceeds a week counts as 0 s. */
 export function* listTimedPoints(points: readonly TrackPoint[]): IncrementalTask<TimedPoint[]> {
   const timedPoints: TimedPoint[] = [];
@@ -27,6 +32,7 @@ export function* listTimedPoints(points: readonly TrackPoint[]): IncrementalTask
     if (++visitedCount % POINTS_PER_STEP === 0) yield;
     const { lat, lon, elevationM, time } = point;
     if (time === null) continue;
+    if (isOutOfSequence(time, previousTime ?? time, points[visitedCount]?.time ?? time)) continue;
 
     const interval = time - (previousTime ?? time);
     previousTime = time;
