@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ImportDraft } from '@/hooks/import/import-draft';
 
+import { IncompleteFileBanner } from './incomplete-file-banner';
 import { RoutePreviewCard } from './route-preview-card';
 import { SaveButton } from './save-button';
 import { Button } from '../ui/button';
@@ -26,6 +27,7 @@ export function MatchingRouteOffer({
   return (
     <>
       <RoutePreviewCard geometry={draft.geometry} recording={draft.recording} />
+      {draft.isIncomplete && <IncompleteFileBanner />}
       <View className="gap-1.5">
         <Text variant="heading" role="heading">
           You already have this route

@@ -10,6 +10,7 @@ import { describeImportError } from '@/utils/import/describe-import-error';
 import { ROUTE_SHAPE_LABELS } from '@/utils/import/route-shape-labels';
 import { suggestRouteName } from '@/utils/import/suggest-route-name';
 
+import { IncompleteFileBanner } from './incomplete-file-banner';
 import { RoutePreviewCard } from './route-preview-card';
 import { SaveButton } from './save-button';
 import { DiscardChangesPrompt } from '../navigation/discard-changes-prompt';
@@ -44,12 +45,7 @@ export function NewRouteForm({ draft, saveStatus, onSave }: NewRouteFormProps) {
   return (
     <>
       <RoutePreviewCard geometry={geometry ?? draft.geometry} recording={draft.recording} />
-      {draft.isIncomplete && (
-        <Banner
-          tone="warning"
-          message="The end of this file is missing or damaged. Check that the distance looks right."
-        />
-      )}
+      {draft.isIncomplete && <IncompleteFileBanner />}
       <TextField {...fieldProps} />
       {draft.geometry.loop === 'oneway' && (
         <SegmentedControl
