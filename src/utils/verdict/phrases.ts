@@ -36,14 +36,17 @@ export function formatApparentRange(figures: RideFigures, units: Units): string 
   return formatTemperatureRange({ low: figures.minApparentC, high: figures.maxApparentC }, units);
 }
 
+const SAME_LOCATION_TOLERANCE_M = 500;
+
 /** "all the way", "until km 12", "from km 30", "from km 12 to km 30" or "near km 12". */
 export function describeLocation({ fromM, toM }: RideExtent, distanceM: number, units: Units) {
   const from = formatDistanceMarker(fromM, units);
   const to = formatDistanceMarker(toM, units);
-  const includesStart = from === formatDistanceMarker(0, units);
-  const includesFinish = to === formatDistanceMarker(distanceM, units);
+  const includesStart = fromM < SAME_LOCATION_TOLERANCE_M;
+  const includesFinish = distanceM - toM < SAME_LOCATION_TOLERANCE_M;
+  const isSingleLocation = from === to || toM - fromM < SAME_LOCATION_TOLERANCE_M;
   if (includesStart && includesFinish) return 'all the way';
-  if (includesStart) return from === to ? 'at the start' : `until ${to}`;
-  if (includesFinish) return from === to ? 'at the finish' : `from ${from}`;
-  return from === to ? `near ${from}` : `from ${from} to ${to}`;
+  if (includesStart) return isSingleLocation ? 'at the start' : `until ${to}`;
+  if (includesFinish) return isSingleLocation ? 'at the finish' : `from ${from}`;
+  return isSingleLocation ? `near ${from}` : `from ${from} to ${to}`;
 }
