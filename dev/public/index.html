@@ -23,6 +23,11 @@
         display: flex;
         height: 100%;
       }
+      /* A covered screen keeps its layout, as on a phone. At zero size a list would draw every row. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input:focus {
         outline: none;
       }
