@@ -6,7 +6,7 @@ const parameterSchema = z.string().min(1).max(MAX_PARAMETER_LENGTH);
 export const providerSchema = z.enum(['strava', 'ridewithgps']);
 
 /** The public half of a provider's configuration. */
-export const providerSettingsSchema = z.object({
+const providerSettingsSchema = z.object({
   clientId: z.string(),
   oauthBaseUrl: z.string(),
   apiBaseUrl: z.string(),
@@ -41,7 +41,6 @@ export const credentialsSchema = tokensSchema.extend({ accountId: z.string() });
 
 export type Provider = z.infer<typeof providerSchema>;
 export type ProviderSettings = z.infer<typeof providerSettingsSchema>;
-export type ProvidersResponse = z.infer<typeof providersResponseSchema>;
 export type ExchangeRequest = z.infer<typeof exchangeRequestSchema>;
 export type RevokeRequest = z.infer<typeof revokeRequestSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;

@@ -10,7 +10,6 @@ import { computeReplayPace } from '@/domain/ride/replay-pace';
 import { appendReturnLeg } from '@/domain/route/route-direction';
 import type { RouteGeometry } from '@/domain/route/route-geometry';
 import { RouteImportError } from '@/domain/route/route-import-error';
-import { splitIntoSegments } from '@/domain/route/segments';
 import { analyzeRouteFile } from '@/domain/route-file/analyze-route-file';
 import { assertFileSizeWithinLimit } from '@/domain/route-file/file-size-limit';
 import { getInstant, getLocalTime } from '@/domain/schedule/local-time';
@@ -20,6 +19,7 @@ import { describeImportError } from '@/utils/import/describe-import-error';
 
 import type { InspectOptions } from './inspect-options';
 import { prepareScenario } from '../fixtures/ride-scenario';
+import { splitIntoSegments } from '../fixtures/segments';
 
 const RIDE_MISMATCH = {
   error: 'ride-does-not-match',
@@ -66,7 +66,7 @@ function computeVerdict(
 ) {
   const startAt = start ?? getNoonTomorrow(inputs.geometry.timeZone);
   const route = prepareScenario({ ...inputs, profile, weather, startAt });
-  const verdict = evaluateStart(route, startAt)?.verdict;
+  const verdict = runToCompletion(evaluateStart(route, startAt))?.verdict;
   if (!verdict) return null;
   return {
     score: verdict.score,

@@ -6,7 +6,7 @@ import simplify from 'simplify-js';
 
 import { MapCursorContext } from '@/components/map/map-cursor-context';
 import { MapMarker } from '@/components/map/map-marker';
-import { MAP_PADDING, TRACK_STYLE, WIND_COLOR_NAMES } from '@/components/map/map-styles';
+import { MAP_PADDING, TRACK_STYLE } from '@/components/map/map-styles';
 import { DirectionArrows } from '@/components/route-art/direction-arrows';
 import { createFitTransform, formatPath, offsetPolyline } from '@/components/route-art/polyline';
 import { useTheme } from '@/components/ui/use-theme';
@@ -14,6 +14,12 @@ import { type PlanePoint, projectToPlane } from '@/domain/route/projection';
 import type { RouteMapProps, WindMap } from '@/domain/wind-map/wind-map';
 
 const SIMPLIFY_TOLERANCE = 1.5;
+
+const WIND_COLOR_NAMES = {
+  tailwind: 'tailwind',
+  headwind: 'headwind',
+  neutral: 'neutralWind',
+} as const;
 
 type Projection = (coordinate: number[]) => PlanePoint;
 

@@ -1,12 +1,5 @@
 import type { ColorName } from '@/constants/theme';
-import type { WindClass } from '@/domain/forecast/wind';
 import type { MarkerKind } from '@/domain/wind-map/wind-map';
-
-export const WIND_COLOR_NAMES: Record<WindClass, ColorName> = {
-  tailwind: 'tailwind',
-  headwind: 'headwind',
-  neutral: 'neutralWind',
-};
 
 export const TRACK_STYLE = {
   lineWidth: 4.5,

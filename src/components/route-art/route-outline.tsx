@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { ColorName } from '@/constants/theme';
 import { projectToPlane } from '@/domain/route/projection';
 import type { Position } from '@/domain/route/route-geometry';
 
@@ -13,7 +12,6 @@ interface RouteOutlineProps {
   width: number;
   height?: number;
   strokeWidth?: number;
-  color?: ColorName;
 }
 
 /** The shape of a route, north up, with a dot at its start. Screen readers skip it. */
@@ -22,7 +20,6 @@ export function RouteOutline({
   width,
   height = width,
   strokeWidth = 2,
-  color = 'ink',
 }: RouteOutlineProps) {
   const { colors } = useTheme();
   const padding = strokeWidth * 2.5;
@@ -40,7 +37,7 @@ export function RouteOutline({
   return (
     <View aria-hidden style={{ width, height }}>
       {start && (
-        <Svg width={width} height={height} stroke={colors[color]} strokeWidth={strokeWidth}>
+        <Svg width={width} height={height} stroke={colors.ink} strokeWidth={strokeWidth}>
           <Path d={formatPath(points)} fill="none" strokeLinecap="round" strokeLinejoin="round" />
           <Circle
             cx={start.x}

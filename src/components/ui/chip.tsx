@@ -13,7 +13,6 @@ interface ChipProps {
   onPress: () => void;
   icon?: IconName;
   isSelected?: boolean;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
   /** Shares its row equally with its siblings. */
   isEqualWidth?: boolean;
@@ -24,7 +23,6 @@ export function Chip({
   onPress,
   icon,
   isSelected = false,
-  isDisabled,
   accessibilityLabel = label,
   isEqualWidth,
 }: ChipProps) {
@@ -34,7 +32,6 @@ export function Chip({
       role="button"
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      disabled={isDisabled}
       onPress={() => {
         playSelectionHaptic();
         onPress();
@@ -42,7 +39,6 @@ export function Chip({
       className={clsx(
         'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-3xl border-keyline active:opacity-60',
         isSelected ? 'border-ink bg-ink' : 'border-outline bg-card',
-        isDisabled && 'opacity-40',
         isEqualWidth ? 'flex-1' : 'px-3',
       )}
     >

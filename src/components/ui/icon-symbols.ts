@@ -4,7 +4,6 @@ import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 export const ICON_SYMBOLS = {
   add: { ios: 'plus', android: 'add' },
   remove: { ios: 'minus', android: 'remove' },
-  back: { ios: 'chevron.left', android: 'chevron_left' },
   forward: { ios: 'chevron.right', android: 'chevron_right' },
   expand: { ios: 'chevron.down', android: 'expand_more' },
   close: { ios: 'xmark', android: 'close' },
@@ -41,7 +40,6 @@ export const ICON_SYMBOLS = {
   start: { ios: 'play', android: 'play_arrow' },
   stop: { ios: 'cup.and.saucer', android: 'local_cafe' },
   finish: { ios: 'flag.checkered', android: 'sports_score' },
-  turn: { ios: 'arrow.uturn.left', android: 'u_turn_left' },
   best: { ios: 'star', android: 'star' },
   wind: { ios: 'wind', android: 'air' },
   gust: { ios: 'tornado', android: 'tornado' },
@@ -58,7 +56,6 @@ export const ICON_SYMBOLS = {
   clothing: { ios: 'tshirt', android: 'apparel' },
   carry: { ios: 'backpack', android: 'backpack' },
   lights: { ios: 'flashlight.on.fill', android: 'flashlight_on' },
-  food: { ios: 'fork.knife', android: 'restaurant' },
   water: { ios: 'drop', android: 'water_drop' },
   privacy: { ios: 'hand.raised', android: 'shield' },
   lock: { ios: 'lock', android: 'lock' },

@@ -13,7 +13,6 @@ const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  value?: string;
   icon?: IconName;
   color?: ColorName;
   /** Replaces the chevron of a pressable row. */
@@ -25,7 +24,6 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
-  value,
   icon,
   color,
   trailing,
@@ -45,11 +43,6 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="muted" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      )}
       {trailing ?? (onPress && <Icon name="forward" size={16} color="muted" />)}
     </>
   );

@@ -14,19 +14,9 @@ interface StepperProps {
   max: number;
   step: number;
   onChange: (value: number) => void;
-  isDisabled?: boolean;
 }
 
-export function Stepper({
-  label,
-  value,
-  valueText,
-  min,
-  max,
-  step,
-  onChange,
-  isDisabled = false,
-}: StepperProps) {
+export function Stepper({ label, value, valueText, min, max, step, onChange }: StepperProps) {
   const changeValueBy = (difference: number) => {
     playSelectionHaptic();
     onChange(clamp(value + difference, min, max));
@@ -39,7 +29,7 @@ export function Stepper({
           isOutlined
           icon="remove"
           label={`Decrease ${label}`}
-          isDisabled={isDisabled || value <= min}
+          isDisabled={value <= min}
           onPress={() => changeValueBy(-step)}
         />
         <Text variant="subheading" aria-live="polite" className="min-w-[88px] text-center">
@@ -49,7 +39,7 @@ export function Stepper({
           isOutlined
           icon="add"
           label={`Increase ${label}`}
-          isDisabled={isDisabled || value >= max}
+          isDisabled={value >= max}
           onPress={() => changeValueBy(step)}
         />
       </View>

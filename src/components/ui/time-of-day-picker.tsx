@@ -12,19 +12,18 @@ const HOUR_ROWS = chunk(range(24), 6);
 const STEP_MINUTES = 5;
 
 interface TimeOfDayPickerProps {
-  label?: string;
   minuteOfDay: number;
   onChange: (minuteOfDay: number) => void;
 }
 
 /** One tap picks the hour; the stepper adjusts the minutes. */
-export function TimeOfDayPicker({ label = 'Time', minuteOfDay, onChange }: TimeOfDayPickerProps) {
+export function TimeOfDayPicker({ minuteOfDay, onChange }: TimeOfDayPickerProps) {
   const { uses24HourClock } = useRegion();
   return (
     <View className="gap-1.5">
       <View className="pb-1.5">
         <Stepper
-          label={label}
+          label="Time"
           value={minuteOfDay}
           valueText={formatMinuteOfDay(minuteOfDay, uses24HourClock)}
           min={0}

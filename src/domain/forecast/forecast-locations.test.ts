@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { splitIntoSegments } from '@dev/fixtures/segments';
 import { generateGeometry, type TrackOptions } from '@dev/fixtures/tracks';
 
 import { listForecastLocations, listSamplePoints } from './forecast-locations';
 import { appendReturnLeg } from '../route/route-direction';
-import { splitIntoSegments } from '../route/segments';
 
 function listSampleDistancesM(options: TrackOptions) {
   return listSamplePoints(splitIntoSegments(generateGeometry(options))).map(

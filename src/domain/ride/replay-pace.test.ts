@@ -3,6 +3,7 @@ import { assert, constantFrom, integer, property } from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createRecording, type RecordingOptions, recordRide } from '@dev/fixtures/recording';
+import { splitIntoSegments } from '@dev/fixtures/segments';
 import { repeatTrack, rotateTrack, shiftTrackEast } from '@dev/fixtures/track-edits';
 import { generateTrack } from '@dev/fixtures/tracks';
 
@@ -10,7 +11,6 @@ import { runToCompletion } from '../incremental-task';
 import { computeReplayPace, type ReplayPace } from './replay-pace';
 import { buildRouteGeometry } from '../route/build-route-geometry';
 import type { TrackPoint } from '../route/route-geometry';
-import { splitIntoSegments } from '../route/segments';
 
 // Each has 400 edges of 50 m, and 200 segments.
 const line = generateTrack({ distanceM: 20_000 });

@@ -12,7 +12,7 @@ import {
   type DirectionAdvantage,
   prepareOppositeDirection,
 } from '../verdict/compare-directions';
-import { buildEvaluation } from '../verdict/evaluate-start';
+import { evaluateStart } from '../verdict/evaluate-start';
 import { buildTimetable, type TimetableRow } from '../verdict/timetable';
 import type { Verdict } from '../verdict/verdict';
 import { buildWindMap } from '../wind-map/build-wind-map';
@@ -52,12 +52,11 @@ export function* computeRouteDetail(
   { route, oppositeRoute, profile }: PreparedRouteDetail,
   startAt: number,
 ): IncrementalTask<RouteDetail | null> {
-  const evaluation = yield* buildEvaluation(route, startAt);
+  const evaluation = yield* evaluateStart(route, startAt);
   if (!evaluation) return null;
   const { verdict, conditions, stops } = evaluation;
   yield;
-  const oppositeVerdict =
-    oppositeRoute && (yield* buildEvaluation(oppositeRoute, startAt))?.verdict;
+  const oppositeVerdict = oppositeRoute && (yield* evaluateStart(oppositeRoute, startAt))?.verdict;
   yield;
   const clothingPlan = yield* buildClothingPlan(conditions, profile.coldSensitivity);
   yield;

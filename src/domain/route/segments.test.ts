@@ -3,9 +3,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createPolygonGeometry } from '@dev/fixtures/polygon-geometry';
+import { splitIntoSegments } from '@dev/fixtures/segments';
 import { generateGeometry } from '@dev/fixtures/tracks';
-
-import { splitIntoSegments } from './segments';
 
 test.each([
   { distanceM: 50, expectedLengthsM: [50] },

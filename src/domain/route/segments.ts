@@ -1,4 +1,4 @@
-import { type IncrementalTask, runToCompletion } from '../incremental-task';
+import { type IncrementalTask } from '../incremental-task';
 import { createElevationSmoother } from './elevation';
 import { computeBearingDeg } from './geodesy';
 import { getPointAtDistance } from './point-at-distance';
@@ -33,7 +33,3 @@ export function* buildSegments({ points, distanceM }: RouteGeometry): Incrementa
   }
   return segments;
 }
-
-/** `buildSegments` in one blocking call. */
-export const splitIntoSegments = (geometry: RouteGeometry) =>
-  runToCompletion(buildSegments(geometry));

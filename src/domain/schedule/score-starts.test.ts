@@ -40,10 +40,12 @@ test('chip, heatmap cell, best ride and verdict agree for the same route and sta
       const detailRoute = prepareScenario(scenario);
       const shown = [...heatmap[1], ...chips, bestRide.kind === 'found' && bestRide.summary];
       for (const { flags, ...summary } of compact(shown)) {
-        expect(evaluateStart(detailRoute, summary.startAt)?.verdict).toMatchObject({
-          ...summary,
-          flags: flags.map((kind) => ({ kind })),
-        });
+        expect(runToCompletion(evaluateStart(detailRoute, summary.startAt))?.verdict).toMatchObject(
+          {
+            ...summary,
+            flags: flags.map((kind) => ({ kind })),
+          },
+        );
       }
     }),
     { numRuns: 40 },

@@ -8,7 +8,7 @@ import { locateFlags } from './safety-flags';
 import { scorePlan } from './summarize-start';
 import { assessUncertainty } from './uncertainty';
 import type { RideEvaluation, Verdict } from './verdict';
-import { type IncrementalTask, runToCompletion } from '../incremental-task';
+import { type IncrementalTask } from '../incremental-task';
 import { computePassagePlan } from '../pacing/compute-passage-plan';
 import type { PassagePlan } from '../pacing/passage-plan';
 import type { PreparedRoute } from '../pacing/prepared-route';
@@ -68,7 +68,7 @@ function* buildVerdict(
 }
 
 /** Null unless the forecast covers the whole ride. */
-export function* buildEvaluation(
+export function* evaluateStart(
   route: PreparedRoute,
   startAt: number,
 ): IncrementalTask<RideEvaluation | null> {
@@ -77,9 +77,4 @@ export function* buildEvaluation(
   yield;
   const conditions = yield* listSegmentConditions(plan);
   return { verdict: yield* buildVerdict(route, plan, conditions), conditions, stops: plan.stops };
-}
-
-/** Blocks until the evaluation is complete. */
-export function evaluateStart(route: PreparedRoute, startAt: number): RideEvaluation | null {
-  return runToCompletion(buildEvaluation(route, startAt));
 }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Route } from '@/domain/library/route';
 import { buildRideScene } from '@/domain/ride-scene/build-ride-scene';
-import { buildEvaluation } from '@/domain/verdict/evaluate-start';
+import { evaluateStart } from '@/domain/verdict/evaluate-start';
 import { runInSlices } from '@/services/scheduling/run-in-slices';
 
 import { loadPreparedRoute } from './load-prepared-route';
@@ -20,7 +20,7 @@ export function useRidePreview(route: Route, startAt: number) {
     queryFn: async ({ signal }) => {
       const prepared = await loadPreparedRoute(services, route, profile, { signal });
       if (!prepared) return null;
-      const evaluation = await runInSlices(buildEvaluation(prepared, startAt), { signal });
+      const evaluation = await runInSlices(evaluateStart(prepared, startAt), { signal });
       if (!evaluation) return null;
       return { verdict: evaluation.verdict, scene: buildRideScene(prepared, evaluation) };
     },

@@ -11,7 +11,6 @@ import {
   formatSpeedKmh,
   formatSpeedMs,
   formatTemperature,
-  formatTemperatureDifference,
   formatWeight,
 } from './format-measurement';
 
@@ -24,7 +23,6 @@ test.each([
   { format: formatSpeedKmh, value: 80.467, metric: '80 km/h', us: '50 mph' },
   { format: formatTemperature, value: 0, metric: '0°C', us: '32°F' },
   { format: formatTemperature, value: -40, metric: '−40°C', us: '−40°F' },
-  { format: formatTemperatureDifference, value: 5, metric: '5°C', us: '9°F' },
   { format: formatRain, value: 12.7, metric: '12.7 mm', us: '0.5 in' },
   { format: formatRain, value: 0.02, metric: '<0.1 mm', us: '<0.01 in' },
   { format: formatRain, value: 0, metric: '0 mm', us: '0 in' },

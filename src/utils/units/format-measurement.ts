@@ -53,12 +53,6 @@ export function formatTemperature(tempC: number, units: Units): string {
   return formatNumber(scale.fromMetric(tempC)) + scale.symbol;
 }
 
-/** A difference has no offset: 5°C is 9°F. */
-export function formatTemperatureDifference(differenceC: number, units: Units): string {
-  const scale = getTemperatureScale(units);
-  return formatNumber(scale.fromMetric(differenceC) - scale.fromMetric(0)) + scale.symbol;
-}
-
 /** "2.5 mm", "0.1 in". A trace reads "<0.1 mm", because "0 mm" would mean dry. */
 export function formatRain(rainMm: number, units: Units): string {
   const scale = getRainScale(units);

@@ -103,9 +103,8 @@ export function describeDryRide(verdict: Verdict, isMild: boolean, units: Units)
   if (wholeRide.kind === 'calm') {
     return `${joinWithAnd(['calm', ...adjectives])} from start to finish`;
   }
-  const weather = adjectives.length > 0 ? `, in ${adjectives.join(', ')} weather` : '';
   const extent = describeExtent(wholeRide, 'the ride', 'throughout');
-  return `${describeOpening(wholeRide, units)} ${extent}${weather}`;
+  return `${describeOpening(wholeRide, units)} ${extent}, in ${adjectives.join(', ')} weather`;
 }
 
 /** The wind as a plain noun phrase: "a 19 km/h headwind and then hardly any wind". */
