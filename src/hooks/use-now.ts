@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from './subscribe-to-foreground';
 import { useServices } from './use-services';
-
-const TICK_INTERVAL_MILLISECONDS = 60_000;
 
 /** The current epoch milliseconds, updated each minute and on return to the foreground. */
 export function useNow(): number {
@@ -11,11 +10,11 @@ export function useNow(): number {
   const [now, setNow] = useState(clock.now);
   useEffect(() => {
     const updateNow = () => setNow(clock.now());
-    const timer = setInterval(updateNow, TICK_INTERVAL_MILLISECONDS);
-    const subscription = AppState.addEventListener('change', updateNow);
+    const timer = setInterval(updateNow, millisecondsInMinute);
+    const unsubscribe = subscribeToForeground(updateNow);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribe();
     };
   }, [clock]);
   return now;

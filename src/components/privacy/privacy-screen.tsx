@@ -1,3 +1,4 @@
+import { STRAVA_RETENTION_DAYS } from '@/domain/connection/sync-policy';
 import { useUnits } from '@/hooks/units/use-units';
 import { formatDistance } from '@/utils/units/format-measurement';
 
@@ -26,7 +27,7 @@ export function PrivacyScreen() {
           <ListRow
             icon="clock"
             title="Strava data"
-            subtitle="Shown only to you, and deleted after 7 days unless a sync fetches it again."
+            subtitle={`Shown only to you, and deleted after ${STRAVA_RETENTION_DAYS} days unless a sync fetches it again.`}
           />
           <ListRow icon="privacy" title="Your location" subtitle="Ridevane never asks for it." />
         </ListGroup>

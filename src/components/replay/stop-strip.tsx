@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
+import { secondsInMinute } from 'date-fns/constants';
 import { View } from 'react-native';
 
 import type { Stop } from '@/domain/ride/recording';
 
-const MIN_LONG_STOP_S = 5 * 60;
+const MIN_LONG_STOP_S = 5 * secondsInMinute;
 
 /** The ride as a line from start to finish, with a dot at each stop. */
 export function StopStrip({ stops, distanceM }: { stops: Stop[]; distanceM: number }) {

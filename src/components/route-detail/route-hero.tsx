@@ -4,7 +4,7 @@ import { SCENE_COLORS, SKY_COLORS } from '@/constants/scene-colors';
 import type { Route } from '@/domain/library/route';
 import type { RideScene } from '@/domain/ride-scene/build-ride-scene';
 import { useUnits } from '@/hooks/units/use-units';
-import { formatDistance, formatElevation } from '@/utils/units/format-measurement';
+import { describeRouteSize } from '@/utils/describe-route-size';
 
 import { RideHero } from '../route-art/ride-hero';
 import { Text } from '../ui/text';
@@ -18,8 +18,7 @@ export function RouteHero({ route, scene }: { route: Route; scene: RideScene }) 
       {/* Fills the gap that an overscroll opens under the header. */}
       <View className="absolute inset-x-0 bottom-full h-[600px]" style={skyStyle} />
       <Text variant="smallStrong" className="text-center" style={{ color: SCENE_COLORS.paper }}>
-        {formatDistance(route.distanceM, units)}
-        {route.ascentM !== null && ` · ${formatElevation(route.ascentM, units)} up`}
+        {describeRouteSize(route, units)}
       </Text>
       <RideHero scene={scene} />
     </View>

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { View } from 'react-native';
 
+import { MAX_SCORE } from '@/domain/verdict/summarize-start';
 import type { Deduction, DeductionFactor, Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
 import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
@@ -15,7 +16,6 @@ import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 
-const MAX_SCORE = 100;
 const FACTOR_ICONS: Record<DeductionFactor, IconName> = {
   wind: 'wind',
   gust: 'gust',

@@ -8,9 +8,9 @@ import { useForecastRefresh } from '@/hooks/forecast/use-forecast-refresh';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
 import { useNow } from '@/hooks/use-now';
+import { describeRouteSize } from '@/utils/describe-route-size';
 import { formatForeignTimeZone } from '@/utils/format-time';
 import { joinDetails } from '@/utils/join-details';
-import { formatDistance, formatElevation } from '@/utils/units/format-measurement';
 
 import { MissingForecastNote } from './missing-forecast-note';
 import { openRoute } from './open-route';
@@ -49,8 +49,7 @@ export function RouteRow({ route, summary, trailing, ...pressableProps }: RouteR
   const region = useRegion();
   const now = useNow();
   const details = joinDetails([
-    formatDistance(route.distanceM, units),
-    route.ascentM !== null && `${formatElevation(route.ascentM, units)} up`,
+    describeRouteSize(route, units),
     SOURCE_LABELS[route.source],
     route.timeZone && formatForeignTimeZone(route.timeZone, region.timeZone, now),
   ]);

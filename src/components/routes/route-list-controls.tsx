@@ -7,6 +7,7 @@ import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
 import { useNow } from '@/hooks/use-now';
 import { formatDayAndTime } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
 import { describeDistanceRange } from '@/utils/route-filter/route-filter';
 
 import { RouteFilterSheet } from './route-filter-sheet';
@@ -60,7 +61,7 @@ export function RouteListControls({ criteria, onChange }: RouteListControlsProps
         <View className="max-w-full">
           <Chip
             icon="filter"
-            label={isFiltered ? filterLabels.join(' · ') : 'Filter'}
+            label={isFiltered ? joinDetails(filterLabels) : 'Filter'}
             accessibilityLabel={['Filter', ...filterLabels].join(', ')}
             isSelected={isFiltered}
             onPress={() => setOpenSheet('filter')}

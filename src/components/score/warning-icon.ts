@@ -1,8 +1,12 @@
-import type { CappedCondition, FlagKind, StartSummary, Verdict } from '@/domain/verdict/verdict';
+import {
+  findOverridingCondition,
+  type OverridingCondition,
+} from '@/domain/verdict/overriding-condition';
+import type { StartSummary, Verdict } from '@/domain/verdict/verdict';
 
 import type { IconName } from '../ui/icon-symbols';
 
-const CONDITION_ICONS: Record<FlagKind | CappedCondition, IconName> = {
+const CONDITION_ICONS: Record<OverridingCondition, IconName> = {
   thunder: 'thunder',
   gust: 'gust',
   freeze: 'freeze',
@@ -14,11 +18,7 @@ const CONDITION_ICONS: Record<FlagKind | CappedCondition, IconName> = {
 };
 
 /** The icon of the flag or capped deduction that outranks the score, if there is one. */
-export function getWarningIcon({
-  flags,
-  cappedConditions,
-}: Verdict | StartSummary): IconName | null {
-  const [flag] = flags;
-  const condition = (typeof flag === 'object' ? flag.kind : flag) ?? cappedConditions[0];
+export function getWarningIcon(summary: Verdict | StartSummary): IconName | null {
+  const condition = findOverridingCondition(summary);
   return condition ? CONDITION_ICONS[condition] : null;
 }

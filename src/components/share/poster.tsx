@@ -7,6 +7,7 @@ import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 import { useRegion } from '@/hooks/units/use-region';
 import { useUnits } from '@/hooks/units/use-units';
 import { formatDate, formatForeignTimeZone, formatWeekday } from '@/utils/format-time';
+import { joinDetails } from '@/utils/join-details';
 import { describeRideTiming } from '@/utils/route-detail/ride-timing-text';
 import { formatDistance } from '@/utils/units/format-measurement';
 
@@ -51,7 +52,7 @@ export function Poster({ title, detail: { verdict, scene }, children }: PosterPr
             {formatTime(startAt).replace(' ', NO_BREAK_SPACE)}
           </Text>
           <Text variant="smallStrong" style={TEXT_ON_SKY}>
-            {facts.join(' · ')}
+            {joinDetails(facts)}
           </Text>
         </View>
         {children}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 import { useUnits } from '@/hooks/units/use-units';
+import { joinDetails } from '@/utils/join-details';
 import { describePointWeather } from '@/utils/route-detail/point-weather-text';
 import { formatDistanceMarker, formatSpeedMs } from '@/utils/units/format-measurement';
 
@@ -63,7 +64,7 @@ export function ChartReadout({ detail: { chartSamples, verdict } }: { detail: Ro
           {wind}
         </Text>
         <Text variant="small" color="muted" {...SINGLE_LINE_PROPS}>
-          {[gust, temperature, rain].join(' · ')}
+          {joinDetails([gust, temperature, rain])}
         </Text>
       </View>
     </View>

@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { round, sumBy } from 'es-toolkit';
 
 import { type ClothingBand, getClothingBand } from './clothing-band';
@@ -8,7 +9,7 @@ import type { SegmentConditions } from '../pacing/segment-conditions';
 
 /** A band changes only this far past its boundary, so that the plan does not alternate. */
 const HYSTERESIS_C = 1;
-const MIN_CHANGE_DURATION_S = 15 * 60;
+const MIN_CHANGE_DURATION_S = 15 * secondsInMinute;
 const SEGMENTS_PER_STEP = 1000;
 
 export interface BandChange {

@@ -1,4 +1,4 @@
-import { secondsInHour } from 'date-fns/constants';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 
 import type { PassageStop } from '../pacing/passage-plan';
@@ -11,7 +11,7 @@ const HEAT_THRESHOLD_C = 20;
 const HEAT_FLUID_ML_PER_H_PER_C = 150 / 5;
 const SODIUM_MG_PER_ML = 0.5;
 /** A shorter stop is a traffic light, which has no tap. */
-export const MIN_WATER_STOP_DURATION_S = 5 * 60;
+export const MIN_WATER_STOP_DURATION_S = 5 * secondsInMinute;
 
 type FuelStop = Pick<PassageStop, 'segmentIndex' | 'durationS'>;
 

@@ -5,6 +5,7 @@ import { classifySky, isNightRide, type Sky } from './classify-sky';
 import { classifyWind, type WindClass } from '../forecast/wind';
 import type { PreparedRoute } from '../pacing/prepared-route';
 import type { SegmentConditions } from '../pacing/segment-conditions';
+import { downsampleItems } from '../route/downsample';
 import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import { getPositionAtDistance } from '../route/point-at-distance';
 import { type PlanePoint, projectToPlane } from '../route/projection';
@@ -36,11 +37,6 @@ export interface RideScene {
 }
 
 type WindPoint = PlanePoint & { tailwindMs: number };
-
-function downsample(conditions: SegmentConditions[]): SegmentConditions[] {
-  const stride = Math.ceil(conditions.length / MAX_SAMPLE_COUNT);
-  return conditions.filter((_, index) => index % stride === 0 || index === conditions.length - 1);
-}
 
 function projectHalf(samples: SegmentConditions[], points: RoutePoint[]): WindPoint[] {
   const lastSample = samples.at(-1);
@@ -87,9 +83,9 @@ export function buildRideScene(
   { geometry, turnSegmentIndex }: PreparedRoute,
   { conditions, verdict }: RideEvaluation,
 ): RideScene {
-  const samples = downsample(conditions);
+  const samples = downsampleItems(conditions, MAX_SAMPLE_COUNT);
   const halves = [conditions.slice(0, turnSegmentIndex), conditions.slice(turnSegmentIndex)].map(
-    (half) => projectHalf(downsample(half), geometry.points),
+    (half) => projectHalf(downsampleItems(half, MAX_SAMPLE_COUNT), geometry.points),
   );
   const extentM = Math.max(...halves.flat().map(({ x, y }) => Math.hypot(x, y)));
   return {

@@ -1,3 +1,5 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
 import type { IncrementalTask } from '../incremental-task';
 import { computeDistanceM } from '../route/geodesy';
 import type { MeasuredPosition, TrackPoint } from '../route/route-geometry';
@@ -5,7 +7,7 @@ import type { MeasuredPosition, TrackPoint } from '../route/route-geometry';
 /** Stop detection needs no finer resolution, and its cost grows with the points per second. */
 const MIN_INTERVAL_S = 0.5;
 /** A tour can have rest days. A longer interval is a device clock that was corrected. */
-const MAX_INTERVAL_MILLISECONDS = 7 * 24 * 3600 * 1000;
+const MAX_INTERVAL_MILLISECONDS = millisecondsInWeek;
 const POINTS_PER_STEP = 2000;
 
 export interface TimedPoint extends MeasuredPosition {

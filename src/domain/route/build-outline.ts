@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 
+import { downsampleItems } from './downsample';
 import { projectToPlane } from './projection';
 import type { Position } from './route-geometry';
 
@@ -13,10 +14,10 @@ export function buildOutline(positions: readonly Position[]): Position[] {
   const origin = positions[0];
   if (!origin) return [];
 
-  const stride = Math.ceil(positions.length / MAX_INPUT_POINT_COUNT);
-  let points = positions
-    .filter((_, index) => index % stride === 0 || index === positions.length - 1)
-    .map((position) => ({ ...projectToPlane(position, origin), position }));
+  let points = downsampleItems(positions, MAX_INPUT_POINT_COUNT).map((position) => ({
+    ...projectToPlane(position, origin),
+    position,
+  }));
   const extentM = Math.max(...points.map(({ x, y }) => Math.hypot(x, y)));
 
   for (const toleranceRatio of TOLERANCE_RATIOS) {

@@ -9,7 +9,7 @@ import { computePassagePlan } from '../pacing/compute-passage-plan';
 import type { PassagePlan } from '../pacing/passage-plan';
 import type { PreparedRoute } from '../pacing/prepared-route';
 
-const MAX_SCORE = 100;
+export const MAX_SCORE = 100;
 
 export function scorePlan(plan: PassagePlan) {
   const figures = measureRide(plan);

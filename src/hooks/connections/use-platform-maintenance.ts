@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useIsOnline } from '../network/use-is-online';
+import { subscribeToForeground } from '../subscribe-to-foreground';
 import { useServices } from '../use-services';
 
 /** Purges expired records and runs the syncs that are due, at launch and on return to the app. */
@@ -20,9 +20,6 @@ export function usePlatformMaintenance({ isUnlocked }: { isUnlocked: boolean }):
       ]);
     }
     runMaintenance();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') runMaintenance();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(runMaintenance);
   }, [storage, connections, canSync]);
 }

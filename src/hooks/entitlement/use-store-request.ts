@@ -1,16 +1,15 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { withTimeout } from 'es-toolkit';
 
 import type { Entitlement, SubscriptionPlan } from '@/domain/entitlement/entitlement';
 import { STORE_TIMEOUT_MILLISECONDS } from '@/services/entitlement/entitlement-service';
 
 import { ENTITLEMENT_QUERY_KEY } from './use-entitlement';
+import { useExclusiveMutation } from '../query/use-exclusive-mutation';
 import { useServices } from '../use-services';
 
 /** The plan to purchase, or a restore. */
 type StoreRequest = SubscriptionPlan | 'restore';
-
-const mutationKey = ['store-request'];
 
 interface StoreRequestCallbacks {
   onSuccess: (entitlement: Entitlement) => void;
@@ -33,18 +32,12 @@ export function useStoreRequest(callbacks: StoreRequestCallbacks) {
     return entitlement;
   }
 
-  const { mutate, isPending, variables } = useMutation({
-    mutationKey,
+  const { mutate, isPending, variables } = useExclusiveMutation({
+    mutationKey: ['store-request'],
     mutationFn: (request: StoreRequest) =>
       withTimeout(() => updateEntitlement(request), STORE_TIMEOUT_MILLISECONDS),
     ...callbacks,
   });
 
-  return {
-    pendingRequest: isPending ? variables : null,
-    sendRequest: (request: StoreRequest) => {
-      // `isPending` lags by a render, which a double tap can beat.
-      if (queryClient.isMutating({ mutationKey }) === 0) mutate(request);
-    },
-  };
+  return { pendingRequest: isPending ? variables : null, sendRequest: mutate };
 }

@@ -7,10 +7,8 @@ import {
 } from '@/domain/route-detail/compute-route-detail';
 import { runInSlices } from '@/services/scheduling/run-in-slices';
 
+import { CALCULATION_OPTIONS } from '../query/calculation-options';
 import type { ReadyRouteInputs } from '../routes/use-route-inputs';
-
-// The results are large and cheap to recompute. A failure is a defect, for the error boundary.
-const CALCULATION_OPTIONS = { gcTime: 0, structuralSharing: false, throwOnError: true };
 
 interface RouteDetailState {
   /** The previous result stays until the next is ready. Null without a forecast for the ride. */

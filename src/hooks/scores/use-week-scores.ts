@@ -8,6 +8,7 @@ import { listWeekDays, type WeekDay } from '@/domain/schedule/week-starts';
 import type { StartSummary } from '@/domain/verdict/verdict';
 import { runInSlices } from '@/services/scheduling/run-in-slices';
 
+import { CALCULATION_OPTIONS } from '../query/calculation-options';
 import type { ReadyRouteInputs } from '../routes/use-route-inputs';
 import { useSettings } from '../settings/use-settings';
 
@@ -21,11 +22,9 @@ export function useWeekScores({ route, inputs, inputsKey }: ReadyRouteInputs, no
   const { ridingHours } = useSettings();
   const { forecast, geometry } = inputs;
   const { data: preparedRoute } = useQuery({
+    ...CALCULATION_OPTIONS,
     queryKey: ['prepared-route', route.id, inputsKey],
     queryFn: forecast ? ({ signal }) => runInSlices(prepareRoute(inputs), { signal }) : skipToken,
-    gcTime: 0,
-    structuralSharing: false,
-    throwOnError: true,
   });
   const weekDays = listWeekDays(now, geometry.timeZone);
   const dayQueries = useQueries({

@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'Expected an https:// URL.' });
@@ -20,8 +21,7 @@ const environmentSchema = z.object({
 
 /** Throws an error that names every invalid variable. An empty variable counts as unset. */
 export function parseEnvironment(environment: Record<string, unknown>) {
-  const entries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(entries));
+  const result = environmentSchema.safeParse(omitBy(environment, (value) => value === ''));
   if (result.success) return result.data;
   throw new Error(
     `Invalid app configuration (see .env.example):\n${z.prettifyError(result.error)}`,

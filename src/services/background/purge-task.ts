@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { attemptAsync } from 'es-toolkit';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
@@ -5,7 +6,7 @@ import { defineTask } from 'expo-task-manager';
 import type { Storage } from '../storage/storage';
 
 const TASK_NAME = 'purge-expired-records';
-const INTERVAL_MINUTES = 24 * 60;
+const INTERVAL_MINUTES = minutesInDay;
 
 /** Call it at module scope, because a background launch mounts no component. */
 export function registerPurgeTask(storage: Pick<Storage, 'purgeExpired'>): void {

@@ -1,4 +1,5 @@
 import { minutesInHour, secondsInMinute } from 'date-fns/constants';
+import { round } from 'es-toolkit';
 
 import type { PlannedStop } from '@/domain/pacing/planned-stop';
 import type { Units } from '@/domain/units/units';
@@ -44,7 +45,7 @@ function formatDistanceInput(savedDistanceM: number, context: StopContext): stri
     convertDirection(savedDistanceM, context),
   );
   // Two decimals are finer than a segment. No digit grouping, which `parseDecimal` refuses.
-  return String(Number(distance.toFixed(2)));
+  return String(round(distance, 2));
 }
 
 export function createStopDraft(

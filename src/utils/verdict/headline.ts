@@ -1,5 +1,9 @@
+import {
+  findOverridingCondition,
+  type OverridingCondition,
+} from '@/domain/verdict/overriding-condition';
 import type { ScoreBand } from '@/domain/verdict/score-band';
-import type { CappedCondition, FlagKind, StartSummary, Verdict } from '@/domain/verdict/verdict';
+import type { StartSummary, Verdict } from '@/domain/verdict/verdict';
 
 export const BAND_LABELS: Record<ScoreBand, string> = {
   great: 'Great',
@@ -9,13 +13,10 @@ export const BAND_LABELS: Record<ScoreBand, string> = {
   bad: 'Bad',
 };
 
-const FLAG_LABELS: Record<FlagKind, string> = {
+const CONDITION_LABELS: Record<OverridingCondition, string> = {
   thunder: 'Thunderstorms',
   gust: 'Strong gusts',
   freeze: 'Freezing',
-};
-
-const CAPPED_CONDITION_LABELS: Record<CappedCondition, string> = {
   wind: 'Very windy',
   rain: 'Very wet',
   heat: 'Very hot',
@@ -24,9 +25,7 @@ const CAPPED_CONDITION_LABELS: Record<CappedCondition, string> = {
 };
 
 /** The word beside a score: a flag outranks a capped condition, which outranks the band. */
-export function getHeadline({ flags, cappedConditions, band }: StartSummary | Verdict): string {
-  const [flag] = flags;
-  if (flag) return FLAG_LABELS[typeof flag === 'string' ? flag : flag.kind];
-  const [condition] = cappedConditions;
-  return condition ? CAPPED_CONDITION_LABELS[condition] : BAND_LABELS[band];
+export function getHeadline(summary: StartSummary | Verdict): string {
+  const condition = findOverridingCondition(summary);
+  return condition ? CONDITION_LABELS[condition] : BAND_LABELS[summary.band];
 }

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 // A FIT file is a header followed by messages. A definition message gives the layout of one of 16
 // local message types, and the data messages of that type follow it until it is redefined.
 
@@ -47,7 +49,7 @@ export function extractMessageData(bytes: Uint8Array) {
 
 /** A FIT file without a checksum that holds `messages`, and has the version of `source`. */
 export function assembleFitFile(source: Uint8Array, messages: Uint8Array[]): ArrayBuffer {
-  const dataSize = messages.reduce((size, message) => size + message.length, 0);
+  const dataSize = sumBy(messages, (message) => message.length);
   const file = new Uint8Array(MIN_HEADER_SIZE + dataSize);
   file.set([MIN_HEADER_SIZE, ...source.subarray(1, MIN_HEADER_SIZE)]);
   new DataView(file.buffer).setUint32(DATA_SIZE_OFFSET, dataSize, true);
