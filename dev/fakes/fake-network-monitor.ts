@@ -1,5 +1,5 @@
+import { createChangeEmitter } from '@/services/change-emitter';
 import type { NetworkMonitor } from '@/services/network/network-monitor';
-import { createChangeEmitter } from '@/services/storage/change-emitter';
 
 export function createFakeNetworkMonitor(): NetworkMonitor & {
   setIsOnline: (isOnline: boolean) => void;

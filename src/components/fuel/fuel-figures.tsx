@@ -6,8 +6,8 @@ import { formatMovingTime } from '@/utils/route-detail/ride-timing-text';
 import { formatFluid } from '@/utils/units/format-measurement';
 import { formatNumber } from '@/utils/units/format-number';
 
-import { useHasLargeText } from '../route-detail/use-has-large-text';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/use-has-large-text';
 
 interface FuelFiguresProps {
   title: string;

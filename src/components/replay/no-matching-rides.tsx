@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { MIN_MATCH_RATIO } from '@/domain/ride/match-recording';
-import { useRides } from '@/hooks/routes/use-rides';
+import { useRides } from '@/hooks/rides/use-rides';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import type { Ride } from '@/domain/library/ride';
 import type { StoredRouteInputs } from '@/domain/library/route-inputs';
-import { useRides } from '@/hooks/routes/use-rides';
+import { useRides } from '@/hooks/rides/use-rides';
 import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';
 import { formatFullDate } from '@/utils/format-time';
 

@@ -6,12 +6,12 @@ import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
 
 import { DirectionSwitch } from './direction-switch';
 import { ScoreBreakdown } from './score-breakdown';
-import { useHasLargeText } from './use-has-large-text';
 import { WindSection } from './wind-section';
 import { ClothingSection } from '../clothing/clothing-section';
 import { FuelSection } from '../fuel/fuel-section';
 import { TimetableSection } from '../timetable/timetable-section';
 import { Button } from '../ui/button';
+import { useHasLargeText } from '../ui/use-has-large-text';
 
 export function DetailSections({ route, detail }: { route: Route; detail: RouteDetail }) {
   const router = useRouter();

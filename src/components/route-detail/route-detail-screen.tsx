@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 
-import { getTurnDistanceM } from '@/domain/pacing/prepare-stops';
+import { getTurnDistanceM } from '@/domain/route/turn-point';
 import { useRouteDetail } from '@/hooks/route-detail/use-route-detail';
 import { useStartParam } from '@/hooks/route-detail/use-start-param';
 import type { ReadyRouteInputs } from '@/hooks/routes/use-route-inputs';

@@ -10,10 +10,10 @@ import { joinDetails } from '@/utils/join-details';
 import { preventUnitBreaks } from '@/utils/prevent-unit-breaks';
 import { describeRideTiming } from '@/utils/route-detail/ride-timing-text';
 
-import { useHasLargeText } from './use-has-large-text';
 import { StartPickerSheet } from '../start-picker/start-picker-sheet';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/use-has-large-text';
 import { useTheme } from '../ui/use-theme';
 
 function ChangeIndicator({ isBusy }: { isBusy: boolean }) {

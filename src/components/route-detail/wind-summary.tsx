@@ -5,11 +5,11 @@ import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
 import { describeHalfWind, getHalfLabels } from '@/utils/verdict/wind-text';
 
-import { useHasLargeText } from './use-has-large-text';
 import { getWindColor } from './wind-color';
 import { Icon } from '../ui/icon';
 import type { IconName } from '../ui/icon-symbols';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/use-has-large-text';
 import { useTheme } from '../ui/use-theme';
 
 /** Arrows are as the rider sees them, with the road ahead at the top. */

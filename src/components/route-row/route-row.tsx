@@ -11,12 +11,12 @@ import { useNow } from '@/hooks/use-now';
 import { describeRouteSize } from '@/utils/describe-route-size';
 import { formatForeignTimeZone } from '@/utils/format-time';
 import { joinDetails } from '@/utils/join-details';
+import { SOURCE_LABELS } from '@/utils/source-labels';
 
 import { MissingForecastNote } from './missing-forecast-note';
 import { openRoute } from './open-route';
 import { RowNote } from './row-note';
 import { ScoreChip } from './score-chip';
-import { SOURCE_LABELS } from './source-labels';
 import { UpcomingChips } from './upcoming-chips';
 import { RouteOutline } from '../route-art/route-outline';
 import { Card } from '../ui/card';

@@ -10,9 +10,9 @@ import {
   createRouteFilterFormSchema,
   getRouteFilterFormValues,
 } from '@/utils/route-filter/route-filter-form';
+import { SOURCE_LABELS } from '@/utils/source-labels';
 import { getDistanceScale } from '@/utils/units/unit-scales';
 
-import { SOURCE_LABELS } from '../route-row/source-labels';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { Sheet } from '../ui/sheet';

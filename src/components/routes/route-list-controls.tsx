@@ -9,10 +9,10 @@ import { useNow } from '@/hooks/use-now';
 import { formatDayAndTime } from '@/utils/format-time';
 import { joinDetails } from '@/utils/join-details';
 import { describeDistanceRange } from '@/utils/route-filter/route-filter';
+import { SOURCE_LABELS } from '@/utils/source-labels';
 
 import { RouteFilterSheet } from './route-filter-sheet';
 import { DEFAULT_CRITERIA, type RouteListCriteria } from './route-list-criteria';
-import { SOURCE_LABELS } from '../route-row/source-labels';
 import { StartPickerSheet } from '../start-picker/start-picker-sheet';
 import { Chip } from '../ui/chip';
 import { TextField } from '../ui/text-field';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Route } from '@/domain/library/route';
 import type { RouteDetail } from '@/domain/route-detail/compute-route-detail';
-import { useShareView } from '@/hooks/route-detail/use-share-view';
+import { useShareView } from '@/hooks/sharing/use-share-view';
 import { PLATFORM_NAMES } from '@/utils/connection/platform-names';
 
 import { Poster } from './poster';

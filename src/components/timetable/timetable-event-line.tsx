@@ -7,10 +7,10 @@ import { useUnits } from '@/hooks/units/use-units';
 import { joinDetails } from '@/utils/join-details';
 import { describePointWeather } from '@/utils/route-detail/point-weather-text';
 
-import { useHasLargeText } from '../route-detail/use-has-large-text';
 import { useRideTimeFormatter } from '../route-detail/use-ride-time-formatter';
 import { getWindColor } from '../route-detail/wind-color';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/use-has-large-text';
 
 interface TimetableEventLineProps {
   verb: 'Arrive' | 'Leave';

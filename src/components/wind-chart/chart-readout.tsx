@@ -9,10 +9,10 @@ import { describePointWeather } from '@/utils/route-detail/point-weather-text';
 import { formatDistanceMarker, formatSpeedMs } from '@/utils/units/format-measurement';
 
 import { useCursorIndex, useSetCursorIndex } from './chart-cursor';
-import { useHasLargeText } from '../route-detail/use-has-large-text';
 import { useRideTimeFormatter } from '../route-detail/use-ride-time-formatter';
 import { getWindColor } from '../route-detail/wind-color';
 import { Text } from '../ui/text';
+import { useHasLargeText } from '../ui/use-has-large-text';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_COUNT = 20;

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { computeSpeedMs, createPaceModel, createPowerBalance, type PaceModel } from './pace-model';
-import { findBoundarySegmentIndex, getTurnDistanceM, prepareStops } from './prepare-stops';
+import { findBoundarySegmentIndex, prepareStops } from './prepare-stops';
 import { assignLocations } from '../forecast/assign-locations';
 import { computeTempCorrectionC } from '../forecast/temperature-correction';
 import type { IncrementalTask } from '../incremental-task';
@@ -10,6 +10,7 @@ import { RADIANS_PER_DEGREE } from '../route/geodesy';
 import { reverseRouteGeometry } from '../route/route-direction';
 import type { Segment } from '../route/route-geometry';
 import { buildSegments } from '../route/segments';
+import { getTurnDistanceM } from '../route/turn-point';
 
 function prepareSegment(
   segment: Segment,

@@ -4,10 +4,7 @@ import type { PlannedStop } from './planned-stop';
 import type { PassageInputs, PreparedStop } from './prepared-route';
 import type { RouteGeometry } from '../route/route-geometry';
 import { SEGMENT_LENGTH_M } from '../route/segments';
-
-export function getTurnDistanceM({ points, turnIndex }: RouteGeometry): number {
-  return points[turnIndex]?.distanceM ?? 0;
-}
+import { getTurnDistanceM } from '../route/turn-point';
 
 /** The segment, other than the first, that starts nearest to `atM`. */
 export function findBoundarySegmentIndex({ distanceM }: RouteGeometry, atM: number): number {

@@ -3,10 +3,10 @@ import { buildClothingPlan, type ClothingPlan } from '../clothing/clothing-plan'
 import { type FuelPlan, planFuel } from '../fuel/fuel-plan';
 import type { IncrementalTask } from '../incremental-task';
 import { prepareRoute } from '../pacing/prepare-route';
-import { getTurnDistanceM } from '../pacing/prepare-stops';
 import type { PassageInputs, PreparedRoute } from '../pacing/prepared-route';
 import type { RiderProfile } from '../pacing/rider-profile';
 import { buildRideScene, type RideScene } from '../ride-scene/build-ride-scene';
+import { getTurnDistanceM } from '../route/turn-point';
 import {
   compareDirections,
   type DirectionAdvantage,

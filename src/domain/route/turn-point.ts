@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 
 import { computeDistanceM } from './geodesy';
 import { getPointAtDistance } from './point-at-distance';
-import type { RoutePoint } from './route-geometry';
+import type { RouteGeometry, RoutePoint } from './route-geometry';
 
 const MIN_TURN_FRACTION = 0.3;
 const MAX_TURN_FRACTION = 0.7;
@@ -15,4 +15,8 @@ export function findTurnPoint(points: readonly RoutePoint[], distanceM: number):
   return fraction >= MIN_TURN_FRACTION && fraction <= MAX_TURN_FRACTION
     ? farthest
     : getPointAtDistance(points, Math.round(distanceM / 2));
+}
+
+export function getTurnDistanceM({ points, turnIndex }: RouteGeometry): number {
+  return points[turnIndex]?.distanceM ?? 0;
 }

@@ -6,7 +6,7 @@ import type { Ride } from '@/domain/library/ride';
 import { runInSlices } from '@/services/scheduling/run-in-slices';
 import type { Storage } from '@/services/storage/storage';
 
-import { RIDES_QUERY_KEY } from '../routes/use-rides';
+import { RIDES_QUERY_KEY } from '../rides/use-rides';
 import { useServices } from '../use-services';
 
 /** Older rides say little about today's fitness. */

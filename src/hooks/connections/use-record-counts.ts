@@ -1,6 +1,6 @@
 import type { LibraryRecord, PlatformSource } from '@/domain/library/library-record';
 
-import { useRides } from '../routes/use-rides';
+import { useRides } from '../rides/use-rides';
 import { useRoutes } from '../routes/use-routes';
 
 export function useRecordCounts(source: PlatformSource) {

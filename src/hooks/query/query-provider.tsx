@@ -9,7 +9,7 @@ import { AppState } from 'react-native';
 
 import type { Services } from '@/services/services';
 
-import { RIDES_QUERY_KEY } from '../routes/use-rides';
+import { RIDES_QUERY_KEY } from '../rides/use-rides';
 import { ROUTES_QUERY_KEY } from '../routes/use-routes';
 import { invalidateScores } from '../scores/use-scores-key';
 import { SETTINGS_QUERY_KEY } from '../settings/use-settings';

@@ -8,7 +8,7 @@ import type { RouteGeometry } from '@/domain/route/route-geometry';
 
 import { findCandidateRides, matchStoredRide } from './match-stored-rides';
 import { useRecordingDownloads } from './use-recording-downloads';
-import { RIDES_QUERY_KEY, useRides } from '../routes/use-rides';
+import { RIDES_QUERY_KEY, useRides } from './use-rides';
 import { useServices } from '../use-services';
 
 /** Parsing a recording blocks the screen briefly, so recordings are read one at a time. */

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { Ride } from '@/domain/library/ride';
 import type { Route } from '@/domain/library/route';
 
-import { useRides } from './use-rides';
+import { useRides } from '../rides/use-rides';
 import { useSettings } from '../settings/use-settings';
 
 /** While `rides` is loading the ride counts as stored, so that the usual key does not change. */

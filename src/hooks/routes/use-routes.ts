@@ -1,7 +1,7 @@
 import type { Route } from '@/domain/library/route';
 
 import { useRouteIdsPendingDeletion } from './use-delete-route';
-import { useRecordList } from './use-record-list';
+import { useRecordList } from '../query/use-record-list';
 import { useServices } from '../use-services';
 
 export const ROUTES_QUERY_KEY = ['routes'];

@@ -3,7 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import type { LibraryRecord } from '@/domain/library/library-record';
 import type { Route } from '@/domain/library/route';
 
-import { useRides } from './use-rides';
+import { useRides } from '../rides/use-rides';
 import { useServices } from '../use-services';
 
 function useTrackDownload(

@@ -6,7 +6,7 @@ import {
 } from '@/domain/connection/connection';
 
 import type { PlatformDependencies } from './platform-context';
-import { createChangeEmitter } from '../storage/change-emitter';
+import { createChangeEmitter } from '../change-emitter';
 import { createStoredValue } from '../storage/stored-value';
 
 export type ConnectionStore = ReturnType<typeof createConnectionStore>;

@@ -1,7 +1,7 @@
 import type { RouteImportErrorCode } from '@/domain/route/route-import-error';
 
+import { createChangeEmitter } from '../change-emitter';
 import { createSingleFlight } from '../scheduling/single-flight';
-import { createChangeEmitter } from '../storage/change-emitter';
 
 /** A file's content, or the reason why it was not read. */
 export type ReceivedFile =

@@ -4,7 +4,7 @@ import { getForecastFetchedAt } from '@/domain/forecast/forecast-age';
 import type { RouteForecast } from '@/domain/forecast/route-forecast';
 import type { Route } from '@/domain/library/route';
 
-import { createChangeEmitter } from './change-emitter';
+import { createChangeEmitter } from '../change-emitter';
 import { decodeForecast, encodeForecast } from './formats/forecast-format';
 import type { RecordTable } from './records/record-table';
 import type { StorageContext } from './storage-context';

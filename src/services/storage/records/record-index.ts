@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { createChangeEmitter } from '../change-emitter';
+import { createChangeEmitter } from '../../change-emitter';
 import type { KeyValueStore } from '../key-value-store';
 import { deserializeData, serializeData } from '../stored-format';
 

@@ -1,4 +1,4 @@
-import { useRecordList } from './use-record-list';
+import { useRecordList } from '../query/use-record-list';
 import { useServices } from '../use-services';
 
 export const RIDES_QUERY_KEY = ['rides'];

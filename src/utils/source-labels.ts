@@ -1,4 +1,5 @@
 import type { RecordSource } from '@/domain/library/library-record';
-import { PLATFORM_NAMES } from '@/utils/connection/platform-names';
+
+import { PLATFORM_NAMES } from './connection/platform-names';
 
 export const SOURCE_LABELS: Record<RecordSource, string> = { file: 'File', ...PLATFORM_NAMES };
