@@ -68,16 +68,16 @@ export function formatDay(time: number, timeZone: string, now: number, width: Na
 }
 
 /** "Saturday 08:30". */
-export function formatDayAndTime(time: number, clock: ClockFormat, now: number): string {
-  return `${formatDay(time, clock.timeZone, now)} ${formatTime(time, clock)}`;
+export function formatDayAndTime(time: number, clockFormat: ClockFormat, now: number): string {
+  return `${formatDay(time, clockFormat.timeZone, now)} ${formatTime(time, clockFormat)}`;
 }
 
 /** "14:10", or "Sun 05:00" on a later day than the ride's start. */
-export function formatRideTime(time: number, clock: ClockFormat, startAt: number): string {
-  const { timeZone } = clock;
+export function formatRideTime(time: number, clockFormat: ClockFormat, startAt: number): string {
+  const { timeZone } = clockFormat;
   return getLocalTime(time, timeZone).epochDay === getLocalTime(startAt, timeZone).epochDay
-    ? formatTime(time, clock)
-    : `${formatWeekday(time, timeZone, 'short')} ${formatTime(time, clock)}`;
+    ? formatTime(time, clockFormat)
+    : `${formatWeekday(time, timeZone, 'short')} ${formatTime(time, clockFormat)}`;
 }
 
 /** "45 min", "2 h", "1 h 05 min". */

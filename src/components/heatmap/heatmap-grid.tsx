@@ -34,12 +34,12 @@ export function DayHeadings({ days, timeZone }: { days: ScoredDay[]; timeZone: s
 interface HeatmapGridProps {
   days: ScoredDay[];
   bestStartAt: number | undefined;
-  clock: ClockFormat;
+  clockFormat: ClockFormat;
   now: number;
   onSelect: (startAt: number) => void;
 }
 
-export function HeatmapGrid({ days, bestStartAt, clock, now, onSelect }: HeatmapGridProps) {
+export function HeatmapGrid({ days, bestStartAt, clockFormat, now, onSelect }: HeatmapGridProps) {
   const { ridingHours } = useSettings();
 
   const renderCell = ({ summaries }: ScoredDay, startAt: number, index: number) => {
@@ -47,16 +47,19 @@ export function HeatmapGrid({ days, bestStartAt, clock, now, onSelect }: Heatmap
     if (!summary || startAt < now) {
       const reason = startAt < now ? 'past' : 'no score yet';
       return (
-        <EmptyCell key={startAt} label={`${formatDayAndTime(startAt, clock, now)}, ${reason}`} />
+        <EmptyCell
+          key={startAt}
+          label={`${formatDayAndTime(startAt, clockFormat, now)}, ${reason}`}
+        />
       );
     }
     return (
       <ScoreCell
         key={startAt}
-        label={describeStart(summary, clock, now)}
+        label={describeStart(summary, clockFormat, now)}
         summary={summary}
         isBest={startAt === bestStartAt}
-        isOutsideRidingHours={!isWithinRidingHours(summary, ridingHours, clock.timeZone)}
+        isOutsideRidingHours={!isWithinRidingHours(summary, ridingHours, clockFormat.timeZone)}
         onSelect={onSelect}
       />
     );
@@ -73,7 +76,7 @@ export function HeatmapGrid({ days, bestStartAt, clock, now, onSelect }: Heatmap
               maxFontSizeMultiplier={1.2}
               className="text-center"
             >
-              {formatHour(hour, clock.uses24HourClock)}
+              {formatHour(hour, clockFormat.uses24HourClock)}
             </Text>
           </View>
         ))}

@@ -26,7 +26,7 @@ export function WeekHeatmap({ routeInputs }: { routeInputs: ReadyRouteInputs }) 
   const insets = useSafeAreaInsets();
   const now = useNow();
   const region = useRegion();
-  const clock = { ...region, timeZone };
+  const clockFormat = { ...region, timeZone };
   const foreignTimeZone = formatForeignTimeZone(timeZone, region.timeZone, now);
   const { days, bestStart, hasNoForecast } = useWeekScores(routeInputs, now);
   const upcomingSummaries = compact(days.flatMap((day) => day.summaries)).filter(
@@ -71,7 +71,7 @@ export function WeekHeatmap({ routeInputs }: { routeInputs: ReadyRouteInputs }) 
       <HeatmapGrid
         days={days}
         bestStartAt={bestStart?.startAt}
-        clock={clock}
+        clockFormat={clockFormat}
         now={now}
         onSelect={selectStart}
       />

@@ -33,13 +33,17 @@ export function BestRideCard({ route, summary, progress }: BestRideCardProps) {
   const region = useRegion();
   const now = useNow();
   const { data: preview } = useRidePreview(route, summary.startAt);
-  const clock = { ...region, timeZone: route.timeZone ?? region.timeZone };
-  const foreignTimeZone = formatForeignTimeZone(clock.timeZone, region.timeZone, summary.startAt);
+  const clockFormat = { ...region, timeZone: route.timeZone ?? region.timeZone };
+  const foreignTimeZone = formatForeignTimeZone(
+    clockFormat.timeZone,
+    region.timeZone,
+    summary.startAt,
+  );
   const reason = preview && describeBestRideReason(preview.verdict, units);
   return (
     <Pressable
       role="button"
-      aria-label={`Best ride this week: ${route.name}, ${describeStart(summary, clock, now)}`}
+      aria-label={`Best ride this week: ${route.name}, ${describeStart(summary, clockFormat, now)}`}
       accessibilityHint={reason ?? undefined}
       onPress={() => openRoute(route.id, summary.startAt)}
       className="active:opacity-80"
@@ -53,7 +57,7 @@ export function BestRideCard({ route, summary, progress }: BestRideCardProps) {
         <View className="flex-row items-center gap-2 p-4">
           <View className="flex-1 gap-1">
             <Text variant="title">
-              {preventUnitBreaks(formatDayAndTime(summary.startAt, clock, now))}
+              {preventUnitBreaks(formatDayAndTime(summary.startAt, clockFormat, now))}
             </Text>
             {foreignTimeZone !== null && (
               <Text variant="small" color="muted">

@@ -14,7 +14,7 @@ import { useTheme } from '../ui/use-theme';
 
 const FONT_ASSETS = { [FONT_FAMILIES.heading]: headingFont, [FONT_FAMILIES.display]: displayFont };
 
-/** What every screen stands in: fonts, theme, gestures, status bar and toasts. */
+/** Provides fonts, theme, gestures, status bar and toasts to every screen. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { scheme, colors } = useTheme();

@@ -49,8 +49,8 @@ export function StartRow({ startAt, timeZone, verdict, isComputing, onChange }: 
   const now = useNow();
   const region = useRegion();
   const [isPicking, setIsPicking] = useState(false);
-  const clock = { timeZone, uses24HourClock: region.uses24HourClock };
-  const start = formatDayAndTime(startAt, clock, now);
+  const clockFormat = { ...region, timeZone };
+  const start = formatDayAndTime(startAt, clockFormat, now);
   const details = compact([
     ...(verdict ? describeRideTiming(verdict, region.uses24HourClock) : []),
     formatForeignTimeZone(timeZone, region.timeZone, startAt),

@@ -1,6 +1,6 @@
 import type { ColorName } from '@/constants/theme';
-import type { HalfWind } from '@/domain/verdict/verdict';
+import type { StretchWind } from '@/domain/verdict/verdict';
 
-export function getWindColor({ kind }: HalfWind, neutralColor: ColorName = 'ink'): ColorName {
+export function getWindColor({ kind }: StretchWind, neutralColor: ColorName = 'ink'): ColorName {
   return kind === 'headwind' || kind === 'tailwind' ? kind : neutralColor;
 }

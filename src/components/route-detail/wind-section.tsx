@@ -18,7 +18,7 @@ import { useTheme } from '../ui/use-theme';
 import { ChartCursorProvider } from '../wind-chart/chart-cursor';
 import { ChartReadout } from '../wind-chart/chart-readout';
 import { WindChart } from '../wind-chart/wind-chart';
-import { BAND_OPACITY, GUST_DASH } from '../wind-chart/wind-panel';
+import { WIND_RANGE_OPACITY, GUST_DASH } from '../wind-chart/wind-panel';
 
 function WindNote({ icon, color, text }: { icon: IconName; color?: ColorName; text: string }) {
   return (
@@ -55,7 +55,7 @@ export function WindSection({ detail }: { detail: RouteDetail }) {
               label="Likely range"
               stroke={colors.ink}
               strokeWidth={14}
-              strokeOpacity={BAND_OPACITY}
+              strokeOpacity={WIND_RANGE_OPACITY}
             />
           )}
         </MapLegend>

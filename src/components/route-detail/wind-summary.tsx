@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
+import type { StretchWind, Verdict } from '@/domain/verdict/verdict';
 import { useUnits } from '@/hooks/units/use-units';
-import { describeHalfWind, getHalfLabels } from '@/utils/verdict/wind-text';
+import { describeStretchWind, getHalfLabels } from '@/utils/verdict/wind-text';
 
 import { getWindColor } from './wind-color';
 import { Icon } from '../ui/icon';
@@ -13,7 +13,7 @@ import { useHasLargeText } from '../ui/use-has-large-text';
 import { useTheme } from '../ui/use-theme';
 
 /** Arrows are as the rider sees them, with the road ahead at the top. */
-const WIND_ICONS: Record<HalfWind['kind'], { name: IconName; rotate: string }> = {
+const WIND_ICONS: Record<StretchWind['kind'], { name: IconName; rotate: string }> = {
   tailwind: { name: 'arrow', rotate: '0deg' },
   headwind: { name: 'arrow', rotate: '180deg' },
   crosswind: { name: 'reverse', rotate: '0deg' },
@@ -23,13 +23,13 @@ const WIND_ICONS: Record<HalfWind['kind'], { name: IconName; rotate: string }> =
 
 interface HalfWindCellProps {
   half: string;
-  wind: HalfWind;
+  wind: StretchWind;
   isStacked: boolean;
 }
 
 function HalfWindCell({ half, wind, isStacked }: HalfWindCellProps) {
   const { colors } = useTheme();
-  const { speed, label } = describeHalfWind(wind, useUnits());
+  const { speed, label } = describeStretchWind(wind, useUnits());
   const { name, rotate } = WIND_ICONS[wind.kind];
   const backgroundColor = colors[getWindColor(wind, 'neutralWind')];
   return (

@@ -25,16 +25,16 @@ interface ScoreChipProps {
 export function ScoreChip({ route, timeZone, summary, isRanked }: ScoreChipProps) {
   const { colors } = useTheme();
   const now = useNow();
-  const clock = { timeZone, uses24HourClock: useRegion().uses24HourClock };
+  const clockFormat = { ...useRegion(), timeZone };
   const warningIcon = getWarningIcon(summary);
   const { startAt, finishAt } = summary;
   const [title, subtitle] = isRanked
-    ? [getHeadline(summary), `Finish ${formatRideTime(finishAt, clock, startAt)}`]
-    : [formatDay(startAt, timeZone, now, 'short'), formatTime(startAt, clock)];
+    ? [getHeadline(summary), `Finish ${formatRideTime(finishAt, clockFormat, startAt)}`]
+    : [formatDay(startAt, timeZone, now, 'short'), formatTime(startAt, clockFormat)];
   return (
     <Pressable
       role="button"
-      aria-label={`${route.name}, ${describeStart(summary, clock, now)}`}
+      aria-label={`${route.name}, ${describeStart(summary, clockFormat, now)}`}
       onPress={() => openRoute(route.id, startAt)}
       className="min-h-11 grow flex-row items-center justify-between gap-1 rounded-control border-keyline border-onInk px-2 py-1 active:opacity-60"
       style={{ backgroundColor: colors[summary.band] }}

@@ -46,9 +46,9 @@ export function EditableRouteRow({
   onDelete,
 }: EditableRouteRowProps) {
   const isOnline = useIsOnline();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const swipeableRef = useRef<SwipeableMethods>(null);
   // FlashList reuses a row for another route, which must not inherit an open swipe.
-  useEffect(() => swipeable.current?.reset(), [route.id, isOnline]);
+  useEffect(() => swipeableRef.current?.reset(), [route.id, isOnline]);
 
   const showMenu = () => onShowActions({ route, initialStep: 'menu' });
   const runAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
@@ -58,7 +58,7 @@ export function EditableRouteRow({
   return (
     <View className="pb-3">
       <Swipeable
-        ref={swipeable}
+        ref={swipeableRef}
         enabled={isOnline}
         overshootRight={false}
         containerStyle={{ overflow: 'visible' }}

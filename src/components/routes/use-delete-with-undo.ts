@@ -13,11 +13,11 @@ const MAX_TOAST_NAME_LENGTH = 36;
 export function useDeleteWithUndo() {
   const { mutateAsync: deleteRoute } = useDeleteRoute();
   // A second deletion from a double tap would survive the undo of the first.
-  const pendingIds = useRef(new Set<string>());
+  const pendingIdsRef = useRef(new Set<string>());
 
   return ({ id: routeId, name }: Route) => {
-    if (pendingIds.current.has(routeId)) return;
-    pendingIds.current.add(routeId);
+    if (pendingIdsRef.current.has(routeId)) return;
+    pendingIdsRef.current.add(routeId);
     const shortName = truncate(name, { length: MAX_TOAST_NAME_LENGTH, omission: '…' });
     const undo = new AbortController();
     showToast({
@@ -33,6 +33,6 @@ export function useDeleteWithUndo() {
       .catch(() =>
         showToast({ tone: 'danger', message: `Couldn’t delete “${shortName}”. Try again.` }),
       )
-      .finally(() => pendingIds.current.delete(routeId));
+      .finally(() => pendingIdsRef.current.delete(routeId));
   };
 }

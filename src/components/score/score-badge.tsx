@@ -7,7 +7,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/use-theme';
 
-/** A score on its band's colour, marked when a flag or a capped deduction outranks it. */
+/** A score on its band's colour, with the icon of any overriding condition. */
 export function ScoreBadge({ summary }: { summary: Verdict | StartSummary }) {
   const { colors } = useTheme();
   const warningIcon = getWarningIcon(summary);

@@ -8,7 +8,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/use-theme';
 
-/** The top of a card: the score on its band's colour, with the band's word or what outranks it. */
+/** The top of a card: the score on its band's colour, with its headline. */
 export function ScoreStrip({ summary }: { summary: Verdict | StartSummary }) {
   const { colors } = useTheme();
   const headline = getHeadline(summary);

@@ -17,7 +17,7 @@ const CONDITION_ICONS: Record<OverridingCondition, IconName> = {
   dark: 'dark',
 };
 
-/** The icon of the flag or capped deduction that outranks the score, if there is one. */
+/** The icon of the overriding condition, if there is one. */
 export function getWarningIcon(summary: Verdict | StartSummary): IconName | null {
   const condition = findOverridingCondition(summary);
   return condition ? CONDITION_ICONS[condition] : null;

@@ -33,7 +33,7 @@ export function ToastHost() {
   );
 }
 
-/** Shows a passing message. Pressing its action also hides it. */
+/** Shows a temporary message. Pressing its action also hides it. */
 export function showToast({ action, ...content }: ToastContent) {
   const hidingAction = action && {
     label: action.label,

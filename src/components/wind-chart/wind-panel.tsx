@@ -11,7 +11,7 @@ import { useTheme } from '../ui/use-theme';
 
 /** Keeps a light breeze from filling the panel. */
 const MIN_AXIS_EXTENT_MS = 3;
-export const BAND_OPACITY = 0.2;
+export const WIND_RANGE_OPACITY = 0.2;
 export const GUST_DASH = '4 3';
 
 /** Headwind rises from the zero line, as a climb would, and tailwind hangs below it. */
@@ -64,7 +64,7 @@ export function WindPanel({ plot }: { plot: ChartPlot }) {
           ({ tailwindRangeMs }) => tailwindRangeMs && getY(tailwindRangeMs.high),
         )}
         fill={colors.ink}
-        fillOpacity={BAND_OPACITY}
+        fillOpacity={WIND_RANGE_OPACITY}
       />
       <Path d={formatLinePath(plot, getZeroY)} stroke={colors.ink} />
       <G transform={`translate(${plot.right} ${getZeroY()}) rotate(-90)`}>

@@ -32,11 +32,14 @@ function markSlopeSegments(slopes: Slope[], segmentCount: number): Uint8Array {
   return marks;
 }
 
-function listExposures(ride: SegmentConditions[], coldSensitivity: number): Exposure[] {
-  const segments = ride.map((conditions) => conditions.segment);
-  const climbMarks = markSlopeSegments(findLongSlopes(segments, 'climb'), ride.length);
-  const descentMarks = markSlopeSegments(findLongSlopes(segments, 'descent'), ride.length);
-  return ride.map((conditions, index) => {
+function listExposures(rideConditions: SegmentConditions[], coldSensitivity: number): Exposure[] {
+  const segments = rideConditions.map((conditions) => conditions.segment);
+  const climbMarks = markSlopeSegments(findLongSlopes(segments, 'climb'), rideConditions.length);
+  const descentMarks = markSlopeSegments(
+    findLongSlopes(segments, 'descent'),
+    rideConditions.length,
+  );
+  return rideConditions.map((conditions, index) => {
     const isDescending = descentMarks[index] === 1;
     const feltTempC = computeFeltTempC(conditions, coldSensitivity, isDescending);
     return { conditions, feltTempC, isClimbing: climbMarks[index] === 1, isDescending };
@@ -84,10 +87,10 @@ function getTerrain(previous: Exposure | undefined, current: Exposure): BandChan
 
 /** The band to start in, and each change of band that is worth stopping for. */
 export function* findBandChanges(
-  ride: SegmentConditions[],
+  rideConditions: SegmentConditions[],
   coldSensitivity: number,
 ): IncrementalTask<{ startBand: ClothingBand; changes: BandChange[] }> {
-  const exposures = listExposures(ride, coldSensitivity);
+  const exposures = listExposures(rideConditions, coldSensitivity);
   const startBand = getMeanBand(getPeriodAhead(exposures, 0).period);
   const changes: BandChange[] = [];
   let band = startBand;

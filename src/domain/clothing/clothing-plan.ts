@@ -7,7 +7,7 @@ import { BASE_OUTFITS, COLD_START_SUBSTITUTES, type Garment, POCKET_LAYERS } fro
 import type { IncrementalTask } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
-/** From this chance of rain, a waterproof is worth its pocket even on a dry forecast. */
+/** From this chance of rain, a waterproof is carried even on a dry forecast. */
 const SHOWER_PROBABILITY_PERCENT = 50;
 const OVERSHOES_BAND = 1;
 const COLD_START_BAND = 2;
@@ -50,16 +50,18 @@ function listGarments(band: ClothingBand, { startBand, warmestBand, hasWaterproo
 }
 
 export function* buildClothingPlan(
-  ride: SegmentConditions[],
+  rideConditions: SegmentConditions[],
   coldSensitivity: number,
 ): IncrementalTask<ClothingPlan> {
-  const { startBand, changes } = yield* findBandChanges(ride, coldSensitivity);
+  const { startBand, changes } = yield* findBandChanges(rideConditions, coldSensitivity);
   const bands = [startBand, ...changes.map((change) => change.toBand)];
   const warmestBand = Math.max(...bands) as ClothingBand;
-  const firstRain = ride.find(isRaining);
+  const firstRain = rideConditions.find(isRaining);
   const hasWaterproof =
     firstRain !== undefined ||
-    ride.some(({ precipProb }) => precipProb !== null && precipProb >= SHOWER_PROBABILITY_PERCENT);
+    rideConditions.some(
+      ({ precipProb }) => precipProb !== null && precipProb >= SHOWER_PROBABILITY_PERCENT,
+    );
 
   const listWorn = (band: ClothingBand, isWet: boolean) => {
     const garments = listGarments(band, { startBand, warmestBand, hasWaterproof });
@@ -77,13 +79,13 @@ export function* buildClothingPlan(
     };
   };
 
-  const wornAtStart = listWorn(startBand, firstRain === ride[0]);
+  const wornAtStart = listWorn(startBand, firstRain === rideConditions[0]);
   const allGarments = uniq(bands.flatMap((band) => listWorn(band, hasWaterproof)));
   return {
     wornAtStart,
     carried: difference(allGarments, wornAtStart),
     layerChanges: changes.map(buildLayerChange),
     rainFromM: firstRain?.segment.startDistanceM ?? null,
-    needsLights: ride.some((conditions) => conditions.isDark),
+    needsLights: rideConditions.some((conditions) => conditions.isDark),
   };
 }

@@ -68,25 +68,29 @@ function mergeStops(stops: FuelStop[]): FuelStop[] {
     .filter(({ durationS }) => durationS > 0);
 }
 
-function splitAtStops(ride: SegmentConditions[], stops: FuelStop[], carbsGPerH: number): FuelLeg[] {
+function splitAtStops(
+  rideConditions: SegmentConditions[],
+  stops: FuelStop[],
+  carbsGPerH: number,
+): FuelLeg[] {
   const firstIndexes = [0, ...stops.map((stop) => stop.segmentIndex)];
   return firstIndexes.map((firstIndex, legIndex) => ({
-    ...computeFuelNeed(ride.slice(firstIndex, firstIndexes[legIndex + 1]), carbsGPerH),
+    ...computeFuelNeed(rideConditions.slice(firstIndex, firstIndexes[legIndex + 1]), carbsGPerH),
     refillDurationS: stops[legIndex]?.durationS ?? null,
   }));
 }
 
 export function planFuel(
-  ride: SegmentConditions[],
+  rideConditions: SegmentConditions[],
   stops: FuelStop[],
   carbsGPerH: number,
 ): FuelPlan {
   const refills = mergeStops(stops);
   const waterStops = refills.filter((stop) => stop.durationS >= MIN_WATER_STOP_DURATION_S);
-  const legsBetweenWater = splitAtStops(ride, waterStops, carbsGPerH);
-  const total = computeFuelNeed(ride, carbsGPerH);
+  const legsBetweenWater = splitAtStops(rideConditions, waterStops, carbsGPerH);
+  const total = computeFuelNeed(rideConditions, carbsGPerH);
   return {
-    legs: splitAtStops(ride, refills, carbsGPerH),
+    legs: splitAtStops(rideConditions, refills, carbsGPerH),
     total,
     carriedBottleCount: Math.max(1, ...legsBetweenWater.map((leg) => leg.bottleCount)),
     bottleCageRangeM: (total.toM * BOTTLE_CAGE_COUNT * BOTTLE_ML) / total.fluidMl,

@@ -18,11 +18,11 @@ function prepareSegment(
   forecastElevationM: number | null = null,
   replayDurationS: number | null = null,
 ): PreparedSegment {
-  const bearing = segment.bearingDeg * RADIANS_PER_DEGREE;
+  const bearingRad = segment.bearingDeg * RADIANS_PER_DEGREE;
   return {
     segment,
-    headingNorth: Math.cos(bearing),
-    headingEast: Math.sin(bearing),
+    headingNorth: Math.cos(bearingRad),
+    headingEast: Math.sin(bearingRad),
     balance: createPowerBalance(model, segment.grade),
     stillAirSpeedMs: computeSpeedMs(model, segment.grade, 0),
     replayDurationS,

@@ -39,7 +39,7 @@ function buildConditions(
 ): SegmentConditions {
   const { segment, tempCorrectionC } = prepared;
   const { windMs, windFromDeg, ensembleWindMs, ensembleTempC } = weather;
-  const windAngle = (windFromDeg - segment.bearingDeg) * RADIANS_PER_DEGREE;
+  const windAngleRad = (windFromDeg - segment.bearingDeg) * RADIANS_PER_DEGREE;
   const windRangeMs = ensembleWindMs && scaleRange(ensembleWindMs, RIDER_HEIGHT_FACTOR);
   return {
     segment,
@@ -48,7 +48,7 @@ function buildConditions(
     windMs,
     windFromDeg,
     tailwindMs,
-    crosswindMs: windMs * Math.sin(windAngle),
+    crosswindMs: windMs * Math.sin(windAngleRad),
     gustMs: weather.gustMs,
     tempC: weather.tempC + tempCorrectionC,
     apparentC: weather.apparentC + tempCorrectionC,
@@ -58,7 +58,7 @@ function buildConditions(
     model: weather.model,
     isDark,
     windRangeMs,
-    tailwindRangeMs: windRangeMs && scaleRange(windRangeMs, -Math.cos(windAngle)),
+    tailwindRangeMs: windRangeMs && scaleRange(windRangeMs, -Math.cos(windAngleRad)),
     tempRangeC: ensembleTempC && shiftRange(ensembleTempC, tempCorrectionC),
   };
 }

@@ -23,9 +23,11 @@ function* hasDeviceTimestamps(points: readonly TrackPoint[]): IncrementalTask<bo
   for (const { time } of points) {
     if (time === null) continue;
     if (++timedPointCount % POINTS_PER_STEP === 0) yield;
-    const interval = time - (previousTime ?? time);
-    const deviation = Math.abs(interval - 1000 * Math.round(interval / 1000));
-    if (deviation > WHOLE_SECOND_TOLERANCE_MILLISECONDS) fractionalIntervalCount++;
+    const intervalMilliseconds = time - (previousTime ?? time);
+    const deviationMilliseconds = Math.abs(
+      intervalMilliseconds - 1000 * Math.round(intervalMilliseconds / 1000),
+    );
+    if (deviationMilliseconds > WHOLE_SECOND_TOLERANCE_MILLISECONDS) fractionalIntervalCount++;
     previousTime = time;
   }
   return (

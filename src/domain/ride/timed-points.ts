@@ -36,9 +36,10 @@ export function* listTimedPoints(points: readonly TrackPoint[]): IncrementalTask
     if (time === null) continue;
     if (isOutOfSequence(time, previousTime ?? time, points[visitedCount]?.time ?? time)) continue;
 
-    const interval = time - (previousTime ?? time);
+    const intervalMilliseconds = time - (previousTime ?? time);
     previousTime = time;
-    if (interval > 0 && interval <= MAX_INTERVAL_MILLISECONDS) elapsedMilliseconds += interval;
+    if (intervalMilliseconds > 0 && intervalMilliseconds <= MAX_INTERVAL_MILLISECONDS)
+      elapsedMilliseconds += intervalMilliseconds;
     const elapsedTimeS = elapsedMilliseconds / 1000;
     if (previous && elapsedTimeS - previous.elapsedTimeS < MIN_INTERVAL_S) continue;
 

@@ -4,9 +4,9 @@ import type { ValueRange } from '../forecast/read-weather';
 import type { IncrementalTask } from '../incremental-task';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import type { RoutePoint } from '../route/route-geometry';
-import { measureHalfWind } from '../verdict/half-wind';
+import { measureStretchWind } from '../verdict/stretch-wind';
 import { EVENT_WIND_SEGMENT_COUNT } from '../verdict/timetable';
-import type { HalfWind, RideEvaluation } from '../verdict/verdict';
+import type { StretchWind, RideEvaluation } from '../verdict/verdict';
 
 /** About one sample for every 4 pt of a phone's width. */
 const TARGET_SAMPLE_COUNT = 80;
@@ -17,7 +17,7 @@ const TARGET_SAMPLE_COUNT = 80;
  */
 export interface ChartSample extends RoutePoint {
   time: number;
-  wind: HalfWind;
+  wind: StretchWind;
   tailwindRangeMs: ValueRange | null;
   gustMs: number;
   tempC: number;
@@ -40,7 +40,7 @@ function summarizeStretch(stretch: SegmentConditions[], windStretch = stretch): 
     elevationM,
     distanceM: startDistanceM,
     time: middle.arrivalAt,
-    wind: measureHalfWind(windStretch),
+    wind: measureStretchWind(windStretch),
     tailwindRangeMs: computeMeanRange(windStretch),
     gustMs: Math.max(...stretch.map(({ gustMs }) => gustMs)),
     tempC: middle.tempC,

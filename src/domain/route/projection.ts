@@ -12,6 +12,6 @@ export interface PlanePoint {
  */
 export function projectToPlane(position: Position, origin: Position): PlanePoint {
   const distanceM = computeDistanceM(origin, position);
-  const bearing = computeBearingDeg(origin, position) * RADIANS_PER_DEGREE;
-  return { x: distanceM * Math.sin(bearing), y: distanceM * Math.cos(bearing) };
+  const bearingRad = computeBearingDeg(origin, position) * RADIANS_PER_DEGREE;
+  return { x: distanceM * Math.sin(bearingRad), y: distanceM * Math.cos(bearingRad) };
 }

@@ -2,9 +2,9 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { maxBy, sumBy, uniq } from 'es-toolkit';
 
 import { listCrosswindStretches } from './crosswind';
-import { computeMeanTailwindMs, measureHalfWind } from './half-wind';
 import { findExtent } from './ride-extent';
 import { locateFlags } from './safety-flags';
+import { computeMeanTailwindMs, measureStretchWind } from './stretch-wind';
 import { scorePlan } from './summarize-start';
 import { assessUncertainty } from './uncertainty';
 import type { RideEvaluation, Verdict } from './verdict';
@@ -14,7 +14,7 @@ import type { PassagePlan } from '../pacing/passage-plan';
 import type { PreparedRoute } from '../pacing/prepared-route';
 import { listSegmentConditions, type SegmentConditions } from '../pacing/segment-conditions';
 
-const FINAL_DISTANCE_SHARE = 1 / 4;
+const FINAL_DISTANCE_RATIO = 1 / 4;
 
 function computeWindCostS({ pacing, sections }: PreparedRoute, plan: PassagePlan): number | null {
   if (pacing === 'replay') return null;
@@ -30,10 +30,10 @@ function* analyzeWind(route: PreparedRoute, plan: PassagePlan, conditions: Segme
   yield;
   // A route of one segment uses it for both halves.
   const backStartIndex = Math.min(route.turnSegmentIndex, conditions.length - 1);
-  const finalSegmentCount = Math.ceil(conditions.length * FINAL_DISTANCE_SHARE);
+  const finalSegmentCount = Math.ceil(conditions.length * FINAL_DISTANCE_RATIO);
   return {
-    windOut: measureHalfWind(conditions.slice(0, route.turnSegmentIndex)),
-    windBack: measureHalfWind(conditions.slice(backStartIndex)),
+    windOut: measureStretchWind(conditions.slice(0, route.turnSegmentIndex)),
+    windBack: measureStretchWind(conditions.slice(backStartIndex)),
     finalTailwindMs: computeMeanTailwindMs(conditions.slice(-finalSegmentCount)),
     windCostS,
     crosswindStretches,

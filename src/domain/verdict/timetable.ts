@@ -1,5 +1,5 @@
-import { measureHalfWind } from './half-wind';
-import type { HalfWind, RideEvaluation } from './verdict';
+import { measureStretchWind } from './stretch-wind';
+import type { StretchWind, RideEvaluation } from './verdict';
 import type { PassageStop } from '../pacing/passage-plan';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
@@ -11,7 +11,7 @@ export interface TimetableEvent {
   /** Those of the segment on which the rider arrives or leaves. */
   conditions: SegmentConditions;
   /** Over the kilometre before an arrival or after a departure. */
-  wind: HalfWind;
+  wind: StretchWind;
 }
 
 export interface TimetableRow {
@@ -25,17 +25,17 @@ export interface TimetableRow {
 }
 
 function createEvent(time: number, stretch: SegmentConditions[], conditions?: SegmentConditions) {
-  return conditions ? { time, conditions, wind: measureHalfWind(stretch) } : null;
+  return conditions ? { time, conditions, wind: measureStretchWind(stretch) } : null;
 }
 
 /** `index` is that of the segment after the arrival. */
-function createArrival(time: number, ride: SegmentConditions[], index: number) {
-  const stretch = ride.slice(Math.max(0, index - EVENT_WIND_SEGMENT_COUNT), index);
+function createArrival(time: number, rideConditions: SegmentConditions[], index: number) {
+  const stretch = rideConditions.slice(Math.max(0, index - EVENT_WIND_SEGMENT_COUNT), index);
   return createEvent(time, stretch, stretch.at(-1));
 }
 
-function createDeparture(time: number, ride: SegmentConditions[], index: number) {
-  const stretch = ride.slice(index, index + EVENT_WIND_SEGMENT_COUNT);
+function createDeparture(time: number, rideConditions: SegmentConditions[], index: number) {
+  const stretch = rideConditions.slice(index, index + EVENT_WIND_SEGMENT_COUNT);
   return createEvent(time, stretch, stretch[0]);
 }
 

@@ -55,15 +55,15 @@ export type Uncertainty =
   | { kind: 'unavailable' }
   | { kind: 'models-disagree'; windRangeMs: ValueRange | null; tempRangeC: ValueRange | null };
 
-/** The wind on one half of a ride. Speeds are means by distance, at rider height. */
-export interface HalfWind {
-  /** `mixed` is a half on which neither the headwind nor the tailwind prevails. */
+/** The wind on a stretch of a ride. Speeds are means by distance, at rider height. */
+export interface StretchWind {
+  /** `mixed` is a stretch on which neither the headwind nor the tailwind prevails. */
   kind: 'headwind' | 'tailwind' | 'crosswind' | 'mixed' | 'calm';
-  /** Of the component that `kind` names, over the part of the half that has it. */
+  /** Of the component that `kind` names, over the part of the stretch that has it. */
   speedMs: number;
   /** That part, from 0 to 1. It is under 1 only for a headwind or a tailwind. */
-  distanceShare: number;
-  /** Over the whole half. Negative for a headwind. */
+  distanceRatio: number;
+  /** Over the whole stretch. Negative for a headwind. */
   tailwindMs: number;
 }
 
@@ -102,8 +102,8 @@ export interface Verdict extends Omit<StartSummary, 'flags'> {
   /** Most dangerous first. */
   flags: SafetyFlag[];
   uncertainty: Uncertainty;
-  windOut: HalfWind;
-  windBack: HalfWind;
+  windOut: StretchWind;
+  windBack: StretchWind;
   /** The mean over the last quarter of the distance. Negative for a headwind. */
   finalTailwindMs: number;
   /** Where it rains. Null on a dry ride. */

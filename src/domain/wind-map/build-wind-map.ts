@@ -8,7 +8,7 @@ import type { PreparedRoute } from '../pacing/prepared-route';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 import type { RideEvaluation } from '../verdict/verdict';
 
-const RUNS_PER_YIELD = 500;
+const RUNS_PER_STEP = 500;
 
 interface WindRun {
   wind: WindClass;
@@ -55,7 +55,7 @@ export function* buildWindMap(
   const runs = listWindRuns(conditions, turnSegmentIndex);
   const runFeatures: WindMap['windRuns']['features'] = [];
   for (const { wind, half, fromM, toM } of runs) {
-    if (runFeatures.length % RUNS_PER_YIELD === 0) yield;
+    if (runFeatures.length % RUNS_PER_STEP === 0) yield;
     runFeatures.push(createFeature(sliceLine(line, fromM, toM), { wind, half }));
   }
   yield;

@@ -18,7 +18,7 @@ async function loadBinnedRides(storage: Storage, signal: AbortSignal) {
   const fileRides = rides.filter(({ source }) => source === 'file');
   const binnedRides: { ride: Ride; bins: GradeBin[] }[] = [];
   for (const ride of orderBy(fileRides, ['startedAt'], ['desc']).slice(0, MAX_RIDE_COUNT)) {
-    // An unreadable ride costs only itself.
+    // An unreadable ride is skipped, so that the others still load.
     const recording = await storage.rides.readTrack(ride.id).catch(() => null);
     if (!recording) continue;
     binnedRides.push({ ride, bins: await runInSlices(computeGradeBins(recording), { signal }) });

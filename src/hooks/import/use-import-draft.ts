@@ -19,7 +19,7 @@ export function useImportDraft() {
   const isFocused = useIsFocused();
   const abortControllerRef = useRef<AbortController>(null);
 
-  const { mutate: readFile, ...reading } = useMutation({
+  const { mutate: readFile, ...readMutation } = useMutation({
     mutationFn: (file: ReceivedFile) => {
       abortControllerRef.current?.abort();
       abortControllerRef.current = new AbortController();
@@ -28,7 +28,7 @@ export function useImportDraft() {
     // The mutation holds the file's bytes.
     gcTime: 0,
   });
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: async () => {
       const file = await routeFileSource.pickFile();
       if (file) readFile(file);
@@ -43,12 +43,12 @@ export function useImportDraft() {
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return {
-    draft: reading.data,
+    draft: readMutation.data,
     /** Changes with each file. */
-    draftKey: reading.submittedAt,
-    errorCode: reading.error && getErrorCode(reading.error),
-    isReading: reading.isPending,
-    isPicking: picking.isPending,
-    pickFile: () => picking.mutate(),
+    draftKey: readMutation.submittedAt,
+    errorCode: readMutation.error && getErrorCode(readMutation.error),
+    isReading: readMutation.isPending,
+    isPicking: pickMutation.isPending,
+    pickFile: () => pickMutation.mutate(),
   };
 }

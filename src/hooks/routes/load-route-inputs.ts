@@ -29,7 +29,7 @@ export async function loadRouteInputs(
 ): Promise<StoredRouteInputs | null> {
   const geometry = await storage.routes.readTrack(id);
   if (!geometry) return null;
-  // An unreadable ride costs the replay, not the route.
+  // With an unreadable ride, the route still opens at the physics pace.
   const recording =
     pacingRideId === null ? null : await storage.rides.readTrack(pacingRideId).catch(() => null);
   const replayPace =

@@ -6,11 +6,11 @@ import type { Verdict } from '@/domain/verdict/verdict';
 import { listHazardPhrases } from './hazard-phrases';
 import { formatApparentRange, joinWithAnd } from './phrases';
 import { nameRain } from './rain-phrase';
-import { describeHalfWind } from './wind-text';
+import { describeStretchWind } from './wind-text';
 
 /** The second half decides how a ride is remembered. */
 function nameFinalWind({ windOut, windBack, loop }: Verdict, units: Units): string {
-  const { speed, label } = describeHalfWind(windBack, units);
+  const { speed, label } = describeStretchWind(windBack, units);
   const name = windBack.kind === 'calm' ? 'hardly any wind' : `${speed} ${label.toLowerCase()}`;
   if (windOut.kind === windBack.kind) return name;
   return `${name} ${loop === 'oneway' ? 'to finish' : 'on the way home'}`;

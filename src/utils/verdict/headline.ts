@@ -24,7 +24,7 @@ const CONDITION_LABELS: Record<OverridingCondition, string> = {
   dark: 'Dark',
 };
 
-/** The word beside a score: a flag outranks a capped condition, which outranks the band. */
+/** The word beside a score: its overriding condition, else its band. */
 export function getHeadline(summary: StartSummary | Verdict): string {
   const condition = findOverridingCondition(summary);
   return condition ? CONDITION_LABELS[condition] : BAND_LABELS[summary.band];

@@ -4,6 +4,10 @@ import { getHeadline } from './headline';
 import { type ClockFormat, formatDayAndTime } from '../format-time';
 
 /** "Saturday 08:00, score 86, Good": what a screen reader says for a chip or a cell. */
-export function describeStart(summary: StartSummary, clock: ClockFormat, now: number): string {
-  return `${formatDayAndTime(summary.startAt, clock, now)}, score ${summary.score}, ${getHeadline(summary)}`;
+export function describeStart(
+  summary: StartSummary,
+  clockFormat: ClockFormat,
+  now: number,
+): string {
+  return `${formatDayAndTime(summary.startAt, clockFormat, now)}, score ${summary.score}, ${getHeadline(summary)}`;
 }

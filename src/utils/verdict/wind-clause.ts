@@ -1,6 +1,6 @@
 import { KMH_PER_MS } from '@/domain/units/speed';
 import type { Units } from '@/domain/units/units';
-import type { HalfWind, Verdict } from '@/domain/verdict/verdict';
+import type { StretchWind, Verdict } from '@/domain/verdict/verdict';
 
 import { addArticle, joinWithAnd } from './phrases';
 import { formatSpeedMs } from '../units/format-measurement';
@@ -10,7 +10,7 @@ type Strength = 'light' | 'moderate' | 'strong';
 const MODERATE_WIND_KMH = 8;
 const STRONG_WIND_KMH = 15;
 const MAX_MERGED_DIFFERENCE_KMH = 6;
-const WHOLE_DISTANCE_SHARE = 0.8;
+const WHOLE_DISTANCE_RATIO = 0.8;
 
 const HEADWIND_OPENINGS = { light: 'a light push', moderate: 'steady work', strong: 'hard work' };
 const TAILWIND_OPENINGS = {
@@ -20,14 +20,14 @@ const TAILWIND_OPENINGS = {
 };
 const PORTION_ADVERBS = { most: 'mostly', part: 'partly' };
 
-function getStrength(wind: HalfWind): Strength {
+function getStrength(wind: StretchWind): Strength {
   const speedKmh = wind.speedMs * KMH_PER_MS;
   if (speedKmh >= STRONG_WIND_KMH) return 'strong';
   return speedKmh >= MODERATE_WIND_KMH ? 'moderate' : 'light';
 }
 
 /** "a 19 km/h headwind". */
-function nameWind(wind: HalfWind, units: Units): string {
+function nameWind(wind: StretchWind, units: Units): string {
   if (wind.kind === 'calm') return 'hardly any wind';
   const speed = formatSpeedMs(wind.speedMs, units);
   return wind.kind === 'mixed'
@@ -36,31 +36,31 @@ function nameWind(wind: HalfWind, units: Units): string {
 }
 
 /** How much of its half has `wind`. Null for nearly all of it. */
-function getPortion({ distanceShare }: HalfWind): 'most' | 'part' | null {
-  if (distanceShare >= WHOLE_DISTANCE_SHARE) return null;
-  return distanceShare > 0.5 ? 'most' : 'part';
+function getPortion({ distanceRatio }: StretchWind): 'most' | 'part' | null {
+  if (distanceRatio >= WHOLE_DISTANCE_RATIO) return null;
+  return distanceRatio > 0.5 ? 'most' : 'part';
 }
 
 /** "for most of the way out", or `wholePhrase` when nearly all of `stretch` has `wind`. */
-function describeExtent(wind: HalfWind, stretch: string, wholePhrase: string): string {
+function describeExtent(wind: StretchWind, stretch: string, wholePhrase: string): string {
   const portion = getPortion(wind);
   return portion ? `for ${portion} of ${stretch}` : wholePhrase;
 }
 
 /** Both halves as one, when they have the same kind of wind at a similar speed. */
-function mergeHalves({ windOut, windBack }: Verdict): HalfWind | null {
+function mergeHalves({ windOut, windBack }: Verdict): StretchWind | null {
   const differenceKmh = Math.abs(windOut.speedMs - windBack.speedMs) * KMH_PER_MS;
   const isSimilar = windOut.kind === 'calm' || differenceKmh <= MAX_MERGED_DIFFERENCE_KMH;
   if (windOut.kind !== windBack.kind || !isSimilar) return null;
   return {
     kind: windOut.kind,
     speedMs: (windOut.speedMs + windBack.speedMs) / 2,
-    distanceShare: (windOut.distanceShare + windBack.distanceShare) / 2,
+    distanceRatio: (windOut.distanceRatio + windBack.distanceRatio) / 2,
     tailwindMs: (windOut.tailwindMs + windBack.tailwindMs) / 2,
   };
 }
 
-function describeOpening(wind: HalfWind, units: Units): string {
+function describeOpening(wind: StretchWind, units: Units): string {
   const name = nameWind(wind, units);
   if (wind.kind === 'headwind') return `${HEADWIND_OPENINGS[getStrength(wind)]} into ${name}`;
   return wind.kind === 'tailwind' ? `${TAILWIND_OPENINGS[getStrength(wind)]} ${name}` : name;
@@ -75,7 +75,7 @@ function describeClosing({ windOut, windBack, loop }: Verdict, units: Units): st
   switch (windBack.kind) {
     case 'tailwind': {
       if (windOut.kind !== 'headwind') return `a dry run ${destination}${qualifier} with ${name}`;
-      // After a headwind, the tailwind goes without saying.
+      // After a headwind, the tailwind is implied.
       const isFast = strength !== 'light' && portion === null;
       return `${isFast ? 'a fast' : 'an easier'}, dry run ${destination}`;
     }

@@ -3,7 +3,12 @@ import { expect, test } from 'vitest';
 import { METRIC_UNITS } from '@/domain/units/units';
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
 
-import { describeCrosswind, describeHalfWind, describeWindCost, getHalfLabels } from './wind-text';
+import {
+  describeCrosswind,
+  describeStretchWind,
+  describeWindCost,
+  getHalfLabels,
+} from './wind-text';
 
 test('a one-way route has halves where a closed one has out and back', () => {
   expect(getHalfLabels('oneway')).toEqual({ out: 'First half', back: 'Second half' });
@@ -11,8 +16,8 @@ test('a one-way route has halves where a closed one has out and back', () => {
 });
 
 test('a half shows the name and the speed of its wind', () => {
-  const wind = { kind: 'headwind', speedMs: 5, distanceShare: 0.6, tailwindMs: -2 } as const;
-  expect(describeHalfWind(wind, METRIC_UNITS)).toEqual({ label: 'Headwind', speed: '18 km/h' });
+  const wind = { kind: 'headwind', speedMs: 5, distanceRatio: 0.6, tailwindMs: -2 } as const;
+  expect(describeStretchWind(wind, METRIC_UNITS)).toEqual({ label: 'Headwind', speed: '18 km/h' });
 });
 
 test.each([

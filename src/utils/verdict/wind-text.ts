@@ -2,12 +2,12 @@ import { secondsInMinute } from 'date-fns/constants';
 
 import type { RouteShape } from '@/domain/route/route-geometry';
 import type { Units } from '@/domain/units/units';
-import type { CrosswindStretch, HalfWind, Verdict } from '@/domain/verdict/verdict';
+import type { CrosswindStretch, StretchWind, Verdict } from '@/domain/verdict/verdict';
 
 import { formatDuration } from '../format-time';
 import { formatDistance, formatDistanceMarker, formatSpeedMs } from '../units/format-measurement';
 
-const WIND_LABELS: Record<HalfWind['kind'], string> = {
+const WIND_LABELS: Record<StretchWind['kind'], string> = {
   headwind: 'Headwind',
   tailwind: 'Tailwind',
   crosswind: 'Crosswind',
@@ -21,7 +21,7 @@ export function getHalfLabels(loop: RouteShape) {
     : { out: 'Out', back: 'Back' };
 }
 
-export function describeHalfWind({ kind, speedMs }: HalfWind, units: Units) {
+export function describeStretchWind({ kind, speedMs }: StretchWind, units: Units) {
   return { speed: formatSpeedMs(speedMs, units), label: WIND_LABELS[kind] };
 }
 

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { HalfWind } from './verdict';
+import type { StretchWind } from './verdict';
 import { classifyWind } from '../forecast/wind';
 import type { SegmentConditions } from '../pacing/segment-conditions';
 
@@ -8,7 +8,7 @@ const CALM_WIND_MS = 2;
 /** A road that heads every way equally has 2/π (0.64) of the wind from the side. */
 const MIN_CROSS_TO_TOTAL_RATIO = 0.75;
 const MAX_CROSS_TO_ALONG_RATIO = 3;
-const MIN_PREVAILING_DISTANCE_SHARE = 0.4;
+const MIN_PREVAILING_DISTANCE_RATIO = 0.4;
 const MIN_PREVAILING_TO_OPPOSITE_RATIO = 1.5;
 
 const sumLengthM = (conditions: SegmentConditions[]) =>
@@ -35,23 +35,23 @@ function findPrevailingWind(conditions: SegmentConditions[], meanTailwindMs: num
   const matching = conditions.filter(({ tailwindMs }) => classifyWind(tailwindMs) === kind);
   if (matching.length === 0) return null;
 
-  const distanceShare = sumLengthM(matching) / sumLengthM(conditions);
+  const distanceRatio = sumLengthM(matching) / sumLengthM(conditions);
   const speedMs = Math.abs(computeMeanTailwindMs(matching));
-  const contributionMs = speedMs * distanceShare;
+  const contributionMs = speedMs * distanceRatio;
   const oppositeContributionMs = contributionMs - Math.abs(meanTailwindMs);
   const isWidespread =
-    distanceShare >= MIN_PREVAILING_DISTANCE_SHARE || classifyWind(meanTailwindMs) === kind;
+    distanceRatio >= MIN_PREVAILING_DISTANCE_RATIO || classifyWind(meanTailwindMs) === kind;
   return isWidespread && contributionMs >= MIN_PREVAILING_TO_OPPOSITE_RATIO * oppositeContributionMs
-    ? ({ kind, speedMs, distanceShare } as const)
+    ? ({ kind, speedMs, distanceRatio } as const)
     : null;
 }
 
-export function measureHalfWind(conditions: SegmentConditions[]): HalfWind {
+export function measureStretchWind(conditions: SegmentConditions[]): StretchWind {
   const tailwindMs = computeMeanTailwindMs(conditions);
   const windMs = computeMeanByDistance(conditions, (entry) => entry.windMs);
-  const wholeHalf = { tailwindMs, distanceShare: 1 };
+  const wholeStretch = { tailwindMs, distanceRatio: 1 };
   if (windMs < CALM_WIND_MS && classifyWind(tailwindMs) === 'neutral') {
-    return { ...wholeHalf, kind: 'calm', speedMs: windMs };
+    return { ...wholeStretch, kind: 'calm', speedMs: windMs };
   }
 
   const crosswindMs = computeMeanByDistance(conditions, (entry) => Math.abs(entry.crosswindMs));
@@ -60,6 +60,6 @@ export function measureHalfWind(conditions: SegmentConditions[]): HalfWind {
     return { ...prevailing, tailwindMs };
   }
   return crosswindMs >= MIN_CROSS_TO_TOTAL_RATIO * windMs
-    ? { ...wholeHalf, kind: 'crosswind', speedMs: crosswindMs }
-    : { ...wholeHalf, kind: 'mixed', speedMs: windMs };
+    ? { ...wholeStretch, kind: 'crosswind', speedMs: crosswindMs }
+    : { ...wholeStretch, kind: 'mixed', speedMs: windMs };
 }
