@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { writeGpx, writeTcx } from '@dev/fixtures/route-files';
 import { generateTrack } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import { launchApp, pressButton } from '../support/launch-app';
 import { createTestPhone } from '../support/test-phone';
 
@@ -18,7 +19,7 @@ test('GPX import', async () => {
   await pressButton('Import');
   await pressButton('Choose file');
   await pressButton('Save route');
-  await screen.findByLabelText(/^Ride Score 100/);
+  await findScore(100);
   await act(async () => router.back());
 
   expect(await screen.findByRole('button', { name: /^Polder loop.*40 km/ })).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { generateGeometry } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import { launchApp, pressButton, restartApp } from '../support/launch-app';
 import { createTestPhone } from '../support/test-phone';
 
@@ -12,7 +13,7 @@ test('Offline cache', async () => {
   const geometry = generateGeometry({ distanceM: 20_000 });
   const route = await phone.storage.routes.addRoute({ name: 'North road', geometry });
   launchApp(phone, `/route/${route.id}`);
-  await screen.findByLabelText(/^Ride Score 90 /);
+  await findScore(90);
 
   act(() => phone.networkMonitor.setIsOnline(false));
   phone.forecastClient.setMode('failing');
@@ -21,7 +22,7 @@ test('Offline cache', async () => {
   await pressButton(/^North road, Today .*score 90/);
 
   expect(app.getPathname()).toBe(`/route/${route.id}`);
-  expect(await screen.findByLabelText(/^Ride Score 90 /)).toBeOnTheScreen();
+  expect(await findScore(90)).toBeOnTheScreen();
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   expect(screen.getByText('Forecast from 3 h ago')).toBeOnTheScreen();
   expect(phone.forecastClient.requests).toHaveLength(1);

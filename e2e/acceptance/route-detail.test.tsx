@@ -1,18 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { THEME_COLORS } from '@/constants/theme';
-import { appendReturnLeg } from '@/domain/route/route-direction';
 import type { WindMap } from '@/domain/wind-map/wind-map';
 import type { WeatherOverrides } from '@dev/fixtures/forecast';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateNorthAndBack } from '@dev/fixtures/tracks';
 
+import { launchAtRoute } from '../support/launch-at-route';
 import { getMapSource, layOutMap } from '../support/mapbox';
-import { openRoute } from '../support/open-route';
 import { createTestPhone } from '../support/test-phone';
 
 async function openNorthAndBack(weather: WeatherOverrides) {
-  const geometry = appendReturnLeg(generateGeometry({ distanceM: 20_000, bearingDeg: 0 }));
-  await openRoute(await createTestPhone({ weather }), geometry);
+  const geometry = generateNorthAndBack(20_000);
+  await launchAtRoute(await createTestPhone({ weather }), geometry);
 }
 
 /** Evaluates `['match', ['get', key], label, output, ..., fallback]`. */

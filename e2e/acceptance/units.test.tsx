@@ -6,6 +6,7 @@ import { createRecording } from '@dev/fixtures/recording';
 import { writeGpx } from '@dev/fixtures/route-files';
 import { generateGeometry, generateTrack } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import { advanceTimers, launchApp, pressButton, restartApp } from '../support/launch-app';
 import { listScreenTexts } from '../support/list-screen-texts';
 import { SCREEN_PATHS } from '../support/screen-paths';
@@ -53,7 +54,7 @@ async function addRouteWithRide({ storage }: TestPhone) {
 }
 
 async function findScoreLabel() {
-  const score = await screen.findByLabelText(/^Ride Score/);
+  const score = await findScore();
   return score.props['aria-label'];
 }
 

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 
 import { generateGeometry } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import { advanceTimers, launchApp, pressButton, returnToForeground } from '../support/launch-app';
-import { openRoute } from '../support/open-route';
+import { launchAtRoute } from '../support/launch-at-route';
 import { SCREEN_PATHS } from '../support/screen-paths';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
 
@@ -20,10 +21,10 @@ const FREE_PATHS = new Set([
 const LOCKED_PATHS = SCREEN_PATHS.filter((path) => !FREE_PATHS.has(path));
 const GEOMETRY = generateGeometry({ distanceM: 1000 });
 
-const toUrl = (path: string) => path.replace('[id]', 'route-id');
+const buildUrl = (path: string) => path.replace('[id]', 'route-id');
 
 async function getLandingPath(phone: TestPhone, path: string) {
-  const app = launchApp(phone, toUrl(path));
+  const app = launchApp(phone, buildUrl(path));
   await advanceTimers(500);
   expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
   return app.getPathname();
@@ -31,8 +32,8 @@ async function getLandingPath(phone: TestPhone, path: string) {
 
 async function openVerdict() {
   const phone = await createTestPhone();
-  const { app } = await openRoute(phone, GEOMETRY);
-  await screen.findByLabelText(/^Ride Score/);
+  const { app } = await launchAtRoute(phone, GEOMETRY);
+  await findScore();
   return { phone, app };
 }
 
@@ -41,7 +42,7 @@ describe.each(['trial', 'active', 'grace'] as const)('with the entitlement %s', 
     SCREEN_PATHS.map((path) => [path, ['/paywall', '/onboarding'].includes(path) ? '/' : path]),
   )('a link to %s opens %s', async (path, expected) => {
     expect(await getLandingPath(await createTestPhone({ entitlement }), path)).toBe(
-      toUrl(expected),
+      buildUrl(expected),
     );
   });
 });
@@ -59,7 +60,7 @@ describe.each(['none', 'expired'] as const)('with the entitlement %s', (entitlem
     await screen.findByText('Find your tailwind');
 
     for (const path of LOCKED_PATHS) {
-      await act(async () => router.navigate(toUrl(path)));
+      await act(async () => router.navigate(buildUrl(path)));
       expect(app.getPathname()).toBe('/paywall');
     }
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { StubWeather } from '@dev/fakes/stub-forecast-client';
 import { generateGeometry } from '@dev/fixtures/tracks';
 
-import { openRoute } from '../support/open-route';
+import { launchAtRoute } from '../support/launch-at-route';
 import { createTestPhone } from '../support/test-phone';
 
 const parseClockTime = (clockTime: string) => Date.parse(`2027-06-15T${clockTime}:00+02:00`);
@@ -17,7 +17,11 @@ interface RideOptions {
 /** The route is flat and the default rider holds 27 km/h, so 70 km takes 2 h 35 min 33 s. */
 async function openRide({ distanceM = 70_000, startTime = '10:00', weather }: RideOptions = {}) {
   const phone = await createTestPhone({ weather });
-  await openRoute(phone, generateGeometry({ distanceM }), `?start=${parseClockTime(startTime)}`);
+  await launchAtRoute(
+    phone,
+    generateGeometry({ distanceM }),
+    `?start=${parseClockTime(startTime)}`,
+  );
   await screen.findByText('What to wear');
 }
 

@@ -3,6 +3,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { generateGeometry } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import {
   advanceTimers,
   launchApp,
@@ -14,8 +15,6 @@ import { createTestPhone, TEST_NOW } from '../support/test-phone';
 
 /** Scores 90 on a ride of under an hour, where the default weather scores 100. */
 const RAIN = { precipMm: 2 };
-
-const findScore = (score: number) => screen.findByLabelText(new RegExp(`^Ride Score ${score} `));
 
 async function createPhoneWithRoute() {
   const phone = await createTestPhone();

@@ -11,7 +11,9 @@ import { createTestPhone } from '../support/test-phone';
 const WEDNESDAY_14_00 = Date.parse('2027-06-16T12:00:00Z');
 
 /** 2 mm/h costs a ride of under an hour 10 points, at every start but one. */
-const rainExceptWednesday = (_location, time) => ({ precipMm: time === WEDNESDAY_14_00 ? 0 : 2 });
+const getRainExceptWednesday = (_location, time) => ({
+  precipMm: time === WEDNESDAY_14_00 ? 0 : 2,
+});
 
 async function launchWithRoute(phoneOptions = {}, trackOptions = {}, getUrl = (_route) => '/') {
   const phone = await createTestPhone(phoneOptions);
@@ -27,7 +29,7 @@ const findButton = (name) => screen.findByRole('button', { name });
 
 describe('Home', () => {
   test('the best ride opens Route Detail at its start', async () => {
-    const { app, route } = await launchWithRoute({ weather: rainExceptWednesday });
+    const { app, route } = await launchWithRoute({ weather: getRainExceptWednesday });
 
     await pressButton('Best ride this week: North road, Tomorrow 14:00, score 100, Great');
 
@@ -36,7 +38,7 @@ describe('Home', () => {
   });
 
   test('a chip opens a verdict with the same score', async () => {
-    await launchWithRoute({ weather: rainExceptWednesday });
+    await launchWithRoute({ weather: getRainExceptWednesday });
 
     await pressButton('North road, Today 10:00, score 90, Great');
 
@@ -68,7 +70,7 @@ describe('Home', () => {
     const { phone } = await launchWithRoute();
     await findButton(/^Best ride this week: North road, Today 10:00/);
 
-    phone.forecastClient.setWeather(rainExceptWednesday);
+    phone.forecastClient.setWeather(getRainExceptWednesday);
     phone.clock.advanceBy(2 * millisecondsInHour);
     await returnToForeground();
 
@@ -109,7 +111,7 @@ describe('Home', () => {
     expect(await findButton(/^North road, Friday 06:00/)).toBeOnTheScreen();
   });
 
-  test('a route with a damaged track costs only itself', async () => {
+  test('a route with a damaged track does not affect the others', async () => {
     const phone = await createTestPhone();
     const geometry = generateGeometry({ distanceM: 20_000 });
     await phone.storage.routes.addRoute({ name: 'Damaged', geometry });
@@ -132,7 +134,7 @@ describe('Home', () => {
   test('the best ride stays inside the riding hours', async () => {
     const evening = { fromMinute: 18 * 60, toMinute: 20 * 60 };
     await launchWithRoute({
-      weather: rainExceptWednesday,
+      weather: getRainExceptWednesday,
       settings: { ridingHours: { weekdays: evening, weekends: evening } },
     });
 
@@ -198,7 +200,7 @@ describe('the heatmap', () => {
   });
 
   test('marks the best start', async () => {
-    await launchHeatmap({ weather: rainExceptWednesday });
+    await launchHeatmap({ weather: getRainExceptWednesday });
 
     expect(
       await screen.findByLabelText('Tomorrow 14:00, score 100, Great, best start'),

@@ -5,6 +5,7 @@ import { recordRide } from '@dev/fixtures/recording';
 import { writeFit, writeGpx } from '@dev/fixtures/route-files';
 import { generateGeometry, generateTrack, type TrackOptions } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import { launchApp, pressButton } from '../support/launch-app';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
 
@@ -12,7 +13,6 @@ const LOOP = { shape: 'loop', distanceM: 12_000 } as const;
 const recordedBytes = writeFit(recordRide(generateTrack(LOOP), { intervalS: 5 }));
 const writePlannedRoute = (options?: TrackOptions) =>
   writeGpx(generateTrack({ distanceM: 12_000, ...options }), { name: 'Dunes' });
-const findVerdict = () => screen.findByLabelText(/^Ride Score/);
 
 let phone: TestPhone;
 beforeEach(async () => {
@@ -35,7 +35,7 @@ describe('a planned route', () => {
 
     fireEvent.changeText(screen.getByDisplayValue('Dunes'), ' To the sea ');
     await pressButton('Save route');
-    await findVerdict();
+    await findScore();
 
     expect(await phone.storage.routes.listRecords()).toMatchObject([
       { name: 'To the sea', loop: 'oneway' },
@@ -49,7 +49,7 @@ describe('a planned route', () => {
     await pressButton('Out-and-back', 'radio');
     expect(screen.getByLabelText('Distance: 24 km')).toBeOnTheScreen();
     await pressButton('Save route');
-    await findVerdict();
+    await findScore();
 
     expect(await phone.storage.routes.listRecords()).toMatchObject([
       { distanceM: 24_000, loop: 'outback' },
@@ -102,7 +102,7 @@ describe('a planned route', () => {
     const button = screen.getByRole('button', { name: 'Save route' });
     fireEvent.press(button);
     fireEvent.press(button);
-    await findVerdict();
+    await findScore();
 
     expect(await phone.storage.routes.listRecords()).toHaveLength(1);
   });
@@ -114,7 +114,7 @@ describe('a planned route', () => {
     await pressButton('Save route');
     await screen.findByText('Couldn’t save');
     await pressButton('Save route');
-    await findVerdict();
+    await findScore();
 
     expect(await phone.storage.routes.listRecords()).toHaveLength(1);
   });
@@ -158,7 +158,7 @@ describe('a recording', () => {
     await chooseFile(recordedBytes);
 
     for (const name of [...buttons, 'See the forecast']) await pressButton(name);
-    await findVerdict();
+    await findScore();
 
     expect(await phone.storage.routes.listRecords()).toHaveLength(expectedRouteCount);
     expect(await phone.storage.rides.listRecords()).toHaveLength(1);

@@ -6,7 +6,7 @@ import { createRideSummary } from '@dev/fixtures/ride-summary';
 import { simulateRide } from '@dev/fixtures/simulated-ride';
 
 import { launchApp, pressButton, restartApp } from '../support/launch-app';
-import { createTestPhone, type TestPhone } from '../support/test-phone';
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from '../support/test-phone';
 
 const OWN_PROFILE = { ...DEFAULT_RIDER_PROFILE, flatSpeedKmh: 25 };
 
@@ -16,7 +16,7 @@ function addFlatRide({ storage }: TestPhone, name: string, flatSpeedKmh: number)
 }
 
 /** The rider has entered 25 km/h and has one ride at 30 km/h. */
-async function createPhoneWithRide(options?: Parameters<typeof createTestPhone>[0]) {
+async function createPhoneWithRide(options?: TestPhoneOptions) {
   const phone = await createTestPhone({ settings: { profile: OWN_PROFILE }, ...options });
   await addFlatRide(phone, 'Solo ride', 30);
   return phone;

@@ -5,9 +5,9 @@ import { DEFAULT_RIDER_PROFILE } from '@/domain/pacing/rider-profile';
 import { UK_UNITS } from '@/domain/units/units';
 
 import { advanceTimers, launchApp, pressButton, restartApp } from '../support/launch-app';
-import { createTestPhone } from '../support/test-phone';
+import { createTestPhone, type TestPhoneOptions } from '../support/test-phone';
 
-async function launchFreshInstall(options?: Parameters<typeof createTestPhone>[0]) {
+async function launchFreshInstall(options?: TestPhoneOptions) {
   const phone = await createTestPhone({
     entitlement: 'none',
     settings: { isOnboardingCompleted: false },

@@ -1,15 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { appendReturnLeg } from '@/domain/route/route-direction';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import { pressButton, restartApp } from '../support/launch-app';
-import { openRoute } from '../support/open-route';
-import { createTestPhone } from '../support/test-phone';
+import { launchAtRoute } from '../support/launch-at-route';
+import { createTestPhone, failRecordWrites } from '../support/test-phone';
 
 // The routes are flat and the default rider holds 27 km/h in still air.
-const createNorthAndBack = (oneWayM: number) =>
-  appendReturnLeg(generateGeometry({ distanceM: oneWayM }));
 
 async function pickStart(day: string, hour: string) {
   await pressButton(/^Start .*finish/);
@@ -26,7 +23,7 @@ async function beginStopAt(distanceText: string) {
 }
 
 test('a club captain plans Saturday’s café ride and reads its times', async () => {
-  await openRoute(await createTestPhone(), createNorthAndBack(40_700));
+  await launchAtRoute(await createTestPhone(), generateNorthAndBack(40_700));
 
   await pickStart('Saturday', '08:00');
   await pressButton('Add stop');
@@ -45,7 +42,7 @@ test('a commuter who leaves work at 17:00 sees the evening’s rain on the way h
   const phone = await createTestPhone({
     weather: (_, time) => ({ precipMm: time >= rainStartsAt ? 2 : 0 }),
   });
-  await openRoute(phone, createNorthAndBack(13_600));
+  await launchAtRoute(phone, generateNorthAndBack(13_600));
   await pickStart('Tomorrow', '08:00');
   expect(screen.getByLabelText(/^Ride Score 100 /)).toBeOnTheScreen();
 
@@ -66,7 +63,7 @@ test('a randonneur on a 600 km brevet sleeps through the night’s thunderstorm'
   const phone = await createTestPhone({
     weather: (_, time) => ({ thunder: time >= stormStartsAt && time < stormEndsAt }),
   });
-  await openRoute(phone, createNorthAndBack(300_000));
+  await launchAtRoute(phone, generateNorthAndBack(300_000));
   await pickStart('Saturday', '06:00');
   expect(screen.getByRole('alert')).toHaveTextContent(/lightning/);
 
@@ -83,7 +80,7 @@ test('a randonneur on a 600 km brevet sleeps through the night’s thunderstorm'
 });
 
 test('a start that is too late for a stop’s departure time says so in the verdict', async () => {
-  await openRoute(await createTestPhone(), createNorthAndBack(40_700));
+  await launchAtRoute(await createTestPhone(), generateNorthAndBack(40_700));
 
   // The default start of 10:00 reaches the turn at 11:30.
   await pressButton('Add stop');
@@ -98,7 +95,7 @@ test('a stop that takes the ride beyond the forecast can still be removed', asyn
   const phone = await createTestPhone({
     weather: (_, time) => (time > Date.parse('2027-06-15T13:00:00+02:00') ? { windMs: null } : {}),
   });
-  await openRoute(phone, createNorthAndBack(20_000));
+  await launchAtRoute(phone, generateNorthAndBack(20_000));
   await pressButton('Add stop');
   await pressButton('Sleep');
   await pressButton('Save stop');
@@ -112,7 +109,7 @@ test('a stop that takes the ride beyond the forecast can still be removed', asyn
 
 test('a stop survives a restart and can then be edited and removed', async () => {
   const phone = await createTestPhone();
-  const { route } = await openRoute(phone, createNorthAndBack(20_000));
+  const { route } = await launchAtRoute(phone, generateNorthAndBack(20_000));
   await beginStopAt('12,2');
   await pressButton('Save stop');
   await screen.findByText('Stop at km 12');
@@ -129,7 +126,7 @@ test('a stop survives a restart and can then be edited and removed', async () =>
 });
 
 test('a stop beyond the finish is refused with the valid range', async () => {
-  await openRoute(await createTestPhone(), createNorthAndBack(20_000));
+  await launchAtRoute(await createTestPhone(), generateNorthAndBack(20_000));
 
   await beginStopAt('41');
   await pressButton('Save stop');
@@ -139,9 +136,9 @@ test('a stop beyond the finish is refused with the valid range', async () => {
 
 test('a stop that cannot be saved stays in its form', async () => {
   const phone = await createTestPhone();
-  await openRoute(phone, createNorthAndBack(20_000));
+  await launchAtRoute(phone, generateNorthAndBack(20_000));
   await beginStopAt('12');
-  jest.spyOn(phone.keyValueStore, 'writeEntries').mockRejectedValue(new Error('Disk full.'));
+  failRecordWrites(phone);
 
   await pressButton('Save stop');
 

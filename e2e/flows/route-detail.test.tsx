@@ -5,21 +5,21 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { computeDistanceM } from '@/domain/route/geodesy';
 import { getPositionAtDistance } from '@/domain/route/point-at-distance';
-import { appendReturnLeg } from '@/domain/route/route-direction';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateGeometry, generateNorthAndBack } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import { launchApp, pressButton } from '../support/launch-app';
+import { launchAtRoute } from '../support/launch-at-route';
 import { getMapSource, layOutMap } from '../support/mapbox';
-import { openRoute } from '../support/open-route';
 import { createTestPhone, TEST_NOW } from '../support/test-phone';
 
-const NORTH_AND_BACK = appendReturnLeg(generateGeometry({ distanceM: 20_000 }));
+const NORTH_AND_BACK = generateNorthAndBack(20_000);
 /** 20 km/h at 10 m is 15 km/h at rider height. */
 const SOUTH_WIND = { windMs: 20 / 3.6, windDirDeg: 180, gustMs: 30 / 3.6 };
 
 describe('start', () => {
   test('an invalid start parameter gives the next full hour', async () => {
-    await openRoute(await createTestPhone(), NORTH_AND_BACK, '?start=soon');
+    await launchAtRoute(await createTestPhone(), NORTH_AND_BACK, '?start=soon');
 
     expect(
       await screen.findByRole('button', { name: /^Start Today 10:00, 1 h 28 min/ }),
@@ -27,7 +27,7 @@ describe('start', () => {
   });
 
   test('the previous verdict stays until that of the new start is ready', async () => {
-    await openRoute(await createTestPhone(), NORTH_AND_BACK);
+    await launchAtRoute(await createTestPhone(), NORTH_AND_BACK);
     await pressButton(/^Start .*finish/);
     await pressButton('Tomorrow', 'radio');
 
@@ -38,7 +38,7 @@ describe('start', () => {
   });
 
   test('a new start scrolls back to the score', async () => {
-    await openRoute(await createTestPhone(), NORTH_AND_BACK);
+    await launchAtRoute(await createTestPhone(), NORTH_AND_BACK);
     await pressButton(/^Start .*finish/);
     const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
 
@@ -49,7 +49,7 @@ describe('start', () => {
   });
 
   test('a time that has passed cannot be set', async () => {
-    await openRoute(await createTestPhone(), NORTH_AND_BACK);
+    await launchAtRoute(await createTestPhone(), NORTH_AND_BACK);
     await pressButton(/^Start .*finish/);
 
     await pressButton('09:00');
@@ -58,7 +58,7 @@ describe('start', () => {
   });
 
   test('the route’s time zone is named when the phone is in another', async () => {
-    await openRoute(
+    await launchAtRoute(
       await createTestPhone({ region: { timeZone: 'America/New_York' } }),
       NORTH_AND_BACK,
     );
@@ -69,7 +69,11 @@ describe('start', () => {
   });
 
   test('a start beyond the forecast can be changed to one within it', async () => {
-    await openRoute(await createTestPhone(), NORTH_AND_BACK, `?start=${Date.parse('2027-07-15')}`);
+    await launchAtRoute(
+      await createTestPhone(),
+      NORTH_AND_BACK,
+      `?start=${Date.parse('2027-07-15')}`,
+    );
     await screen.findByText('Forecast not yet available');
 
     await pressButton(/^Start /);
@@ -92,7 +96,7 @@ function dragChartToEnd() {
 
 describe('wind chart', () => {
   test('a drag reads out the weather at the finger', async () => {
-    await openRoute(await createTestPhone({ weather: SOUTH_WIND }), NORTH_AND_BACK);
+    await launchAtRoute(await createTestPhone({ weather: SOUTH_WIND }), NORTH_AND_BACK);
     const chart = await screen.findByRole('slider', { name: 'Wind chart' });
     expect(chart).toHaveAccessibilityValue({
       text: 'Km 0, 10:00, 15 km/h tailwind, Gusts 30 km/h, 16°C, Dry',
@@ -105,7 +109,7 @@ describe('wind chart', () => {
 
   test('a drag moves the map’s marker without rendering the track again', async () => {
     const geometry = generateGeometry({ distanceM: 22_240, start: { lat: 52, lon: 5 } });
-    await openRoute(await createTestPhone(), geometry);
+    await launchAtRoute(await createTestPhone(), geometry);
     await layOutMap();
     const trackProps = getMapSource('wind-runs').props;
 
@@ -117,7 +121,7 @@ describe('wind chart', () => {
   });
 
   test('a screen reader steps along the route', async () => {
-    await openRoute(await createTestPhone(), NORTH_AND_BACK);
+    await launchAtRoute(await createTestPhone(), NORTH_AND_BACK);
     const chart = await screen.findByRole('slider', { name: 'Wind chart' });
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
@@ -130,8 +134,8 @@ describe('direction', () => {
   const LOOP = generateGeometry({ shape: 'loop', distanceM: 108_000 });
 
   test('a loop that is as good either way has no switch', async () => {
-    await openRoute(await createTestPhone(), LOOP);
-    await screen.findByLabelText(/^Ride Score/);
+    await launchAtRoute(await createTestPhone(), LOOP);
+    await findScore();
 
     expect(screen.queryByLabelText('Ride it in reverse')).toBeNull();
   });
@@ -145,7 +149,7 @@ describe('direction', () => {
         thunder: time < stormEndsAt && computeDistanceM(location, stormCenter) < 4000,
       }),
     });
-    await openRoute(phone, LOOP);
+    await launchAtRoute(phone, LOOP);
     await screen.findByText(/other way round .* miss the thunderstorms/);
 
     fireEvent(screen.getByLabelText('Ride it in reverse'), 'valueChange', true);
@@ -157,7 +161,7 @@ describe('direction', () => {
 
 test('a side gale is marked on the map and named', async () => {
   const phone = await createTestPhone({ weather: { windMs: 40 / 3.6, windDirDeg: 270 } });
-  await openRoute(phone, generateGeometry({ distanceM: 20_000 }));
+  await launchAtRoute(phone, generateGeometry({ distanceM: 20_000 }));
   await layOutMap();
 
   expect(getMapSource('crosswinds').props.shape.features).toHaveLength(1);
@@ -173,7 +177,7 @@ test('opening a route marks it as used', async () => {
   phone.clock.advanceBy(1000);
 
   launchApp(phone, `/route/${id}`);
-  await screen.findByLabelText(/^Ride Score/);
+  await findScore();
 
   expect(await phone.storage.routes.getRecord(id)).toMatchObject({ lastUsedAt: TEST_NOW + 1000 });
 });

@@ -6,6 +6,7 @@ import { US_UNITS } from '@/domain/units/units';
 import { createRouteSummary } from '@dev/fixtures/route-summary';
 import { generateGeometry } from '@dev/fixtures/tracks';
 
+import { findScore } from '../support/find-score';
 import {
   advanceTimers,
   launchApp,
@@ -13,13 +14,18 @@ import {
   restartApp,
   returnToForeground,
 } from '../support/launch-app';
-import { createTestPhone, type TestPhone } from '../support/test-phone';
+import {
+  createTestPhone,
+  failRecordWrites,
+  type TestPhone,
+  type TestPhoneOptions,
+} from '../support/test-phone';
 
 const ALL_NAMES = ['North road', 'Côte du Sud', 'Club loop'];
 const UNDO_PERIOD_MILLISECONDS = 6000;
 
 /** 10 km north and 20 km south from files, and 50 km from a platform without its track. */
-async function launchRoutes(options?: Parameters<typeof createTestPhone>[0]) {
+async function launchRoutes(options?: TestPhoneOptions) {
   const phone = await createTestPhone(options);
   const { routes } = phone.storage;
   await routes.addRoute({ name: 'North road', geometry: generateGeometry({ distanceM: 10_000 }) });
@@ -224,7 +230,7 @@ describe('renaming a route', () => {
 
   test('a failed save is reported and keeps the typed name', async () => {
     const phone = await launchRoutes();
-    jest.spyOn(phone.keyValueStore, 'writeEntries').mockRejectedValue(new Error('Disk full.'));
+    failRecordWrites(phone);
 
     await renameRoute('North road', 'Dyke dash');
 
@@ -263,5 +269,5 @@ test('a platform route without a track is downloaded when it is opened', async (
 
   await pressButton(/Open for forecast/);
 
-  expect(await screen.findByLabelText(/^Ride Score 100 /)).toBeOnTheScreen();
+  expect(await findScore(100)).toBeOnTheScreen();
 });

@@ -5,11 +5,11 @@ import { DEFAULT_RIDER_PROFILE } from '@/domain/pacing/rider-profile';
 import { US_UNITS } from '@/domain/units/units';
 
 import { advanceTimers, launchApp, pressButton } from '../support/launch-app';
-import { createTestPhone, type TestPhone } from '../support/test-phone';
+import { createTestPhone, failRecordWrites, type TestPhoneOptions } from '../support/test-phone';
 
 const findSettings = () => screen.findByRole('button', { name: 'Delete all data' });
 
-async function openSettingsRow(name: RegExp, options?: Parameters<typeof createTestPhone>[0]) {
+async function openSettingsRow(name: RegExp, options?: TestPhoneOptions) {
   const phone = await createTestPhone(options);
   launchApp(phone, '/settings');
   await pressButton(name);
@@ -23,10 +23,6 @@ async function typeWeight(text: string) {
 async function setSwitch(name: string, value: boolean) {
   fireEvent(await screen.findByLabelText(name), 'valueChange', value);
   await advanceTimers(100);
-}
-
-function failWrites({ keyValueStore }: TestPhone) {
-  jest.spyOn(keyValueStore, 'writeEntries').mockRejectedValue(new Error('The disk is full.'));
 }
 
 describe('the rider profile', () => {
@@ -59,7 +55,7 @@ describe('the rider profile', () => {
   });
 
   test('keeps the typed text when the save fails', async () => {
-    failWrites(await openSettingsRow(/Rider profile/));
+    failRecordWrites(await openSettingsRow(/Rider profile/));
 
     await typeWeight('68');
     await pressButton('Save');
@@ -121,7 +117,7 @@ describe('riding hours', () => {
   });
 
   test('revert with a message when the save fails', async () => {
-    failWrites(await openSettingsRow(/Riding hours/));
+    failRecordWrites(await openSettingsRow(/Riding hours/));
 
     await setSwitch('Set weekday hours', true);
 

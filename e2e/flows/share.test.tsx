@@ -1,27 +1,26 @@
 import { MapView } from '@rnmapbox/maps';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { appendReturnLeg } from '@/domain/route/route-direction';
 import { US_UNITS } from '@/domain/units/units';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import { advanceTimers, launchApp, pressButton } from '../support/launch-app';
+import { launchAtRoute } from '../support/launch-at-route';
 import { layOutMap } from '../support/mapbox';
-import { openRoute } from '../support/open-route';
 import { createTestPhone, type TestPhone } from '../support/test-phone';
 
-const NORTH_AND_BACK = appendReturnLeg(generateGeometry({ distanceM: 20_000 }));
+const NORTH_AND_BACK = generateNorthAndBack(20_000);
 
 const getShareButton = () => screen.getByRole('button', { name: 'Share image' });
 
 async function openPosterWithoutTiles(phone: TestPhone) {
-  await openRoute(phone, NORTH_AND_BACK, '/share');
+  await launchAtRoute(phone, NORTH_AND_BACK, '/share');
   fireEvent(await layOutMap(), 'mapLoadingError');
 }
 
 test('Share opens the poster for the start that the verdict shows', async () => {
   const saturdayMorning = Date.parse('2027-06-19T08:30:00+02:00');
-  await openRoute(await createTestPhone(), NORTH_AND_BACK, `?start=${saturdayMorning}`);
+  await launchAtRoute(await createTestPhone(), NORTH_AND_BACK, `?start=${saturdayMorning}`);
 
   await pressButton('Share');
 
@@ -41,7 +40,7 @@ test('the poster has the score, wind, flags and weather credit, in the rider’s
 
 test('sharing waits until the map’s credited snapshot has replaced the live map', async () => {
   jest.spyOn(MapView.prototype, 'takeSnap').mockResolvedValue('file:///map.png');
-  await openRoute(await createTestPhone(), NORTH_AND_BACK, '/share');
+  await launchAtRoute(await createTestPhone(), NORTH_AND_BACK, '/share');
   const map = await layOutMap();
 
   fireEvent(map, 'didFinishLoadingStyle');

@@ -23,7 +23,7 @@ import { SAMPLE_STORE_LISTING } from '@dev/fixtures/store-listing';
 /** Tuesday 15 June 2027, 09:30 in Amsterdam, so the default start is 10:00. */
 export const TEST_NOW = Date.parse('2027-06-15T07:30:00Z');
 
-interface TestPhoneOptions {
+export interface TestPhoneOptions {
   now?: number;
   /** Overrides of a neutral day: no wind or rain, 16 °C. */
   weather?: StubWeather;
@@ -65,3 +65,7 @@ export async function createTestPhone({ now = TEST_NOW, ...options }: TestPhoneO
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
+
+export function failRecordWrites({ keyValueStore }: TestPhone) {
+  jest.spyOn(keyValueStore, 'writeEntries').mockRejectedValue(new Error('The disk is full.'));
+}

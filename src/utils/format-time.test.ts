@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import {
@@ -12,8 +13,6 @@ import {
   formatRideTime,
 } from './format-time';
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
 const clock = { timeZone: 'America/New_York', uses24HourClock: true };
 /** Late on a Tuesday in New York, and already Wednesday in UTC. */
 const now = Date.parse('2027-06-15T22:00-04:00');
@@ -43,11 +42,11 @@ test.each([
   [7 * 24, 'Tue 22 Jun 22:00'],
   [-24, 'Mon 14 Jun 22:00'],
 ])("%f hours from now reads %s in the route's zone", (hours, expected) => {
-  expect(formatDayAndTime(now + hours * HOUR, clock, now)).toBe(expected);
+  expect(formatDayAndTime(now + hours * millisecondsInHour, clock, now)).toBe(expected);
 });
 
 test('the short name of tomorrow is its weekday', () => {
-  expect(formatDay(now + 24 * HOUR, clock.timeZone, now, 'short')).toBe('Wed');
+  expect(formatDay(now + 24 * millisecondsInHour, clock.timeZone, now, 'short')).toBe('Wed');
 });
 
 test('a date is that of the given zone', () => {
@@ -55,8 +54,8 @@ test('a date is that of the given zone', () => {
 });
 
 test('a time on a ride names its weekday only after the day of the start', () => {
-  expect(formatRideTime(now + HOUR, clock, now)).toBe('23:00');
-  expect(formatRideTime(now + 7 * HOUR, clock, now)).toBe('Wed 05:00');
+  expect(formatRideTime(now + millisecondsInHour, clock, now)).toBe('23:00');
+  expect(formatRideTime(now + 7 * millisecondsInHour, clock, now)).toBe('Wed 05:00');
 });
 
 test.each([
@@ -74,7 +73,7 @@ test.each([
   [200, '3 h ago'],
   [3000, '2 days ago'],
 ])('an age of %i minutes reads %s', (minutes, expected) => {
-  expect(formatAge(now - minutes * MINUTE, now)).toBe(expected);
+  expect(formatAge(now - minutes * millisecondsInMinute, now)).toBe(expected);
 });
 
 test("a zone is named only when the phone's clock shows another time", () => {

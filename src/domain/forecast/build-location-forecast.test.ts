@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { createForecast, createSamples } from '@dev/fixtures/forecast';
@@ -6,7 +7,6 @@ import { generateGeometry } from '@dev/fixtures/tracks';
 
 import { buildLocationForecast } from './build-location-forecast';
 
-const HOUR = 3_600_000;
 const location = { lat: 52, lon: 5 };
 const hours = [
   { windMs: 3, model: 'national', elevationM: 12 },
@@ -14,17 +14,17 @@ const hours = [
   { windMs: 5, model: 'global' },
 ];
 const samples = createSamples(location, {
-  firstHourAt: 10 * HOUR,
+  firstHourAt: 10 * millisecondsInHour,
   hourCount: 3,
-  getWeather: (_, time) => hours[time / HOUR - 10],
+  getWeather: (_, time) => hours[time / millisecondsInHour - 10],
 });
-const forecast = buildLocationForecast(location, { fetchedAt: 11 * HOUR, samples });
+const forecast = buildLocationForecast(location, { fetchedAt: 11 * millisecondsInHour, samples });
 
 test('stores the position, times and elevation once', () => {
   expect(forecast).toMatchObject({
     ...location,
-    firstHourAt: 10 * HOUR,
-    fetchedAt: 11 * HOUR,
+    firstHourAt: 10 * millisecondsInHour,
+    fetchedAt: 11 * millisecondsInHour,
     elevationM: 12,
   });
 });

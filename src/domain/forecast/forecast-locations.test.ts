@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { splitIntoSegments } from '@dev/fixtures/segments';
-import { generateGeometry, type TrackOptions } from '@dev/fixtures/tracks';
+import { generateGeometry, generateNorthAndBack, type TrackOptions } from '@dev/fixtures/tracks';
 
 import { listForecastLocations, listSamplePoints } from './forecast-locations';
-import { appendReturnLeg } from '../route/route-direction';
 
 function listSampleDistancesM(options: TrackOptions) {
   return listSamplePoints(splitIntoSegments(generateGeometry(options))).map(
@@ -35,7 +34,7 @@ test('snaps locations to a 0.02° grid and sorts them, whichever way the route r
 });
 
 test('lists a location once when the route passes it twice', () => {
-  const geometry = appendReturnLeg(generateGeometry({ distanceM: 10_000 }));
+  const geometry = generateNorthAndBack(10_000);
   expect(listForecastLocations(splitIntoSegments(geometry))).toHaveLength(3);
 });
 

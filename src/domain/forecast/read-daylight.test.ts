@@ -1,10 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { readDaylight } from './read-daylight';
 
-const MINUTE = 60_000;
 const CITIES = {
   Kyiv: { lat: 50.454_66, lon: 30.5238 },
   Melbourne: { lat: -37.814, lon: 144.963_32 },
@@ -20,8 +20,14 @@ test.each([
 ] as const)('it is light in %s on %s from %s to %s, to the minute', (city, date, rise, set) => {
   const isDarkAt = (clockTime: string, offset: number) =>
     readDaylight(CITIES[city], Date.parse(`${date}T${clockTime}Z`) + offset).isDark;
-  expect([isDarkAt(rise, -MINUTE), isDarkAt(rise, MINUTE)]).toEqual([true, false]);
-  expect([isDarkAt(set, -MINUTE), isDarkAt(set, MINUTE)]).toEqual([false, true]);
+  expect([isDarkAt(rise, -millisecondsInMinute), isDarkAt(rise, millisecondsInMinute)]).toEqual([
+    true,
+    false,
+  ]);
+  expect([isDarkAt(set, -millisecondsInMinute), isDarkAt(set, millisecondsInMinute)]).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test.each([
@@ -29,7 +35,8 @@ test.each([
   ['polar night is all dark', '2026-12-21', true],
 ])('%s', (_, date, isDark) => {
   const darkness = range(0, 24 * 60, 10).map(
-    (minute) => readDaylight(CITIES.Tromsø, Date.parse(date) + minute * MINUTE).isDark,
+    (minute) =>
+      readDaylight(CITIES.Tromsø, Date.parse(date) + minute * millisecondsInMinute).isDark,
   );
   expect(new Set(darkness)).toEqual(new Set([isDark]));
 });

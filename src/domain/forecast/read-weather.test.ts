@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { createSamples, type WeatherOverrides } from '@dev/fixtures/forecast';
@@ -5,15 +6,12 @@ import { createSamples, type WeatherOverrides } from '@dev/fixtures/forecast';
 import { buildLocationForecast } from './build-location-forecast';
 import { readWeather } from './read-weather';
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-
 function createLocationForecast(...hours: WeatherOverrides[]) {
   const location = { lat: 52, lon: 5 };
   const samples = createSamples(location, {
     firstHourAt: 0,
     hourCount: hours.length,
-    getWeather: (_, time) => hours[time / HOUR],
+    getWeather: (_, time) => hours[time / millisecondsInHour],
   });
   return buildLocationForecast(location, { fetchedAt: 0, samples });
 }
@@ -28,7 +26,10 @@ test('reads wind and temperature at the nearest hour', () => {
     { windDirDeg: 90, tempC: 10, model: 'national' },
     { windDirDeg: 180, tempC: 12, model: 'global' },
   );
-  expect([readWeather(forecast, 29 * MINUTE), readWeather(forecast, 31 * MINUTE)]).toMatchObject([
+  expect([
+    readWeather(forecast, 29 * millisecondsInMinute),
+    readWeather(forecast, 31 * millisecondsInMinute),
+  ]).toMatchObject([
     { windFromDeg: 90, tempC: 10, model: 'national' },
     { windFromDeg: 180, tempC: 12, model: 'global' },
   ]);
@@ -39,7 +40,10 @@ test('reads gusts, rain and thunder in the hour that contains the time', () => {
     { gustMs: 9, precipMm: 2, precipProb: 80, thunder: true },
     {},
   );
-  expect([readWeather(forecast, 59 * MINUTE), readWeather(forecast, HOUR)]).toMatchObject([
+  expect([
+    readWeather(forecast, 59 * millisecondsInMinute),
+    readWeather(forecast, millisecondsInHour),
+  ]).toMatchObject([
     { gustMs: 9, precipMmPerH: 2, precipProb: 80, thunder: true },
     { gustMs: 0, precipMmPerH: 0, precipProb: 0, thunder: false },
   ]);
@@ -58,5 +62,5 @@ test('keeps a missing probability and ensemble as null', () => {
 });
 
 test.each([-1, 90])('gives no weather at minute %i of a forecast for 00:00 and 01:00', (minute) => {
-  expect(readWeather(createLocationForecast({}, {}), minute * MINUTE)).toBeNull();
+  expect(readWeather(createLocationForecast({}, {}), minute * millisecondsInMinute)).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 
 import { createForecast } from '@dev/fixtures/forecast';
@@ -6,8 +7,6 @@ import { generateGeometry } from '@dev/fixtures/tracks';
 
 import { computePassagePlan } from './compute-passage-plan';
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
 const geometry = generateGeometry({ distanceM: 27_000 });
 
 /** The locations at km 0, 5 and 27 are at 52°, 52.04° and 52.24°. */
@@ -23,7 +22,9 @@ describe('timing', () => {
     const { conditions } = evaluateScenario({
       weather: (_, time) => ({ windMs: time > SUMMER_MORNING ? 5 / 0.7624 : 0 }),
     });
-    const index = conditions.findIndex((entry) => entry.arrivalAt >= SUMMER_MORNING + 30 * MINUTE);
+    const index = conditions.findIndex(
+      (entry) => entry.arrivalAt >= SUMMER_MORNING + 30 * millisecondsInMinute,
+    );
     expect(100 / conditions[index - 1].durationS).toBeCloseTo(7.5);
     expect(100 / conditions[index].durationS).toBeCloseTo(4.835);
   });
@@ -44,7 +45,9 @@ describe('timing', () => {
       geometry: generateGeometry({ distanceM: 300 }),
       replayPace: { segmentDurationsS: [60, 60, 60], stops: [{ atM: 190, durationS: 1200 }] },
     });
-    const minutes = conditions.map(({ arrivalAt }) => (arrivalAt - SUMMER_MORNING) / MINUTE);
+    const minutes = conditions.map(
+      ({ arrivalAt }) => (arrivalAt - SUMMER_MORNING) / millisecondsInMinute,
+    );
     expect(minutes).toEqual([0, 1, 22]);
   });
 });
@@ -67,7 +70,7 @@ describe('weather lookup', () => {
         getWeather: (_, time) => ({ gustMs: new Date(time).getUTCHours() }),
       }).locations;
     const locations = [
-      ...createLocations(SUMMER_MORNING - 5 * HOUR).slice(0, 2),
+      ...createLocations(SUMMER_MORNING - 5 * millisecondsInHour).slice(0, 2),
       ...createLocations(SUMMER_MORNING).slice(2),
     ];
     const { conditions } = evaluateScenario({ geometry, forecast: { locations } });
@@ -79,8 +82,8 @@ describe('coverage', () => {
   const forecast = createForecast(geometry, { firstHourAt: SUMMER_MORNING, hourCount: 3 });
 
   test.each([
-    ['starts before the forecast', forecast, SUMMER_MORNING - MINUTE],
-    ['finishes after the forecast', forecast, SUMMER_MORNING + 2 * HOUR],
+    ['starts before the forecast', forecast, SUMMER_MORNING - millisecondsInMinute],
+    ['finishes after the forecast', forecast, SUMMER_MORNING + 2 * millisecondsInHour],
     ['lacks one location', { locations: forecast.locations.slice(0, -1) }, SUMMER_MORNING],
     ['has no forecast', null, SUMMER_MORNING],
   ])('there is no plan for a ride that %s', (_, partialForecast, startAt) => {
@@ -90,6 +93,6 @@ describe('coverage', () => {
 
   test('there is a plan for a ride that finishes at the last hour of the forecast', () => {
     const route = prepareScenario({ geometry, forecast });
-    expect(computePassagePlan(route, SUMMER_MORNING + HOUR)).not.toBeNull();
+    expect(computePassagePlan(route, SUMMER_MORNING + millisecondsInHour)).not.toBeNull();
   });
 });

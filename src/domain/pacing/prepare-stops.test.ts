@@ -1,10 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { evaluateScenario, SUMMER_MORNING } from '@dev/fixtures/ride-scenario';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateGeometry, generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import type { PlannedStop } from './planned-stop';
-import { appendReturnLeg } from '../route/route-direction';
 
 function createStop(distanceM: number, durationS = 600): PlannedStop {
   return {
@@ -24,14 +24,14 @@ test('a stop adds to the elapsed time but not to the moving time', () => {
 test('a stop shifts the weather after it', () => {
   const { conditions } = evaluateScenario({
     plannedStops: [createStop(1000, 3 * 3600)],
-    weather: (_, time) => ({ tempC: (time - SUMMER_MORNING) / 3_600_000 }),
+    weather: (_, time) => ({ tempC: (time - SUMMER_MORNING) / millisecondsInHour }),
   });
   expect([conditions[9].tempC, conditions[10].tempC]).toEqual([0, 3]);
 });
 
 test('a stop at the turn is at the far end of an out-and-back', () => {
   const { stops } = evaluateScenario({
-    geometry: appendReturnLeg(generateGeometry({ distanceM: 9000 })),
+    geometry: generateNorthAndBack(9000),
     plannedStops: [{ ...createStop(0), location: { kind: 'turn' } }],
   });
   expect(stops).toMatchObject([{ atM: 9000, segmentIndex: 90 }]);

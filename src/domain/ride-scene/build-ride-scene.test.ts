@@ -4,9 +4,7 @@ import { expect, test } from 'vitest';
 
 import { type RideScenario, SUMMER_MORNING } from '@dev/fixtures/ride-scenario';
 import { computeScenarioDetail } from '@dev/fixtures/route-detail';
-import { generateGeometry } from '@dev/fixtures/tracks';
-
-import { appendReturnLeg } from '../route/route-direction';
+import { generateGeometry, generateNorthAndBack } from '@dev/fixtures/tracks';
 
 function listWindsByHalf(scenario: RideScenario) {
   return computeScenarioDetail(scenario).scene.halves.map((half) =>
@@ -15,7 +13,7 @@ function listWindsByHalf(scenario: RideScenario) {
 }
 
 test('a south wind is a tailwind northwards and a headwind back', () => {
-  const geometry = appendReturnLeg(generateGeometry({ distanceM: 20_000 }));
+  const geometry = generateNorthAndBack(20_000);
 
   expect(listWindsByHalf({ geometry, weather: { windMs: 6, windDirDeg: 180 } })).toEqual([
     ['tailwind'],

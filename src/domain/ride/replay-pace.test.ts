@@ -32,7 +32,7 @@ const sumDurationS = (pace: ReplayPace | null, fromKm = 0, toKm = Infinity) =>
 const listStopsKm = (pace: ReplayPace | null) =>
   pace?.stops.map(({ atM }) => Math.round(atM / 100) / 10);
 
-const stopAt = (...distancesM: number[]) => ({
+const createStopOptions = (...distancesM: number[]) => ({
   stops: distancesM.map((atM) => ({ atM, durationS: 600 })),
 });
 
@@ -61,7 +61,10 @@ describe('segment durations', () => {
   });
 
   test('a part that the ride missed takes its mean moving speed', () => {
-    const pace = replayRide(line, line.slice(0, 361), { ...SLOW_THEN_FAST, ...stopAt(5000) });
+    const pace = replayRide(line, line.slice(0, 361), {
+      ...SLOW_THEN_FAST,
+      ...createStopOptions(5000),
+    });
     expect(sumDurationS(pace, 18, 20)).toBeCloseTo((2000 * (2000 + 800)) / 18_000, 0);
   });
 
@@ -105,29 +108,31 @@ describe('segment durations', () => {
 
 describe('stops', () => {
   test('a stop keeps its distance and duration', () => {
-    expect(replayRide(line, line, stopAt(12_340))?.stops).toEqual([
+    expect(replayRide(line, line, createStopOptions(12_340))?.stops).toEqual([
       { atM: 12_340, durationS: 600 },
     ]);
   });
 
   test('a stop on the way back does not move to the way out', () => {
-    expect(listStopsKm(replayRide(outAndBack, outAndBack, stopAt(15_000)))).toEqual([15]);
+    expect(listStopsKm(replayRide(outAndBack, outAndBack, createStopOptions(15_000)))).toEqual([
+      15,
+    ]);
   });
 
   test('the stops of a loop started halfway are in route order', () => {
-    expect(listStopsKm(replayRide(loop, rotateTrack(loop, 0.5), stopAt(4000, 13_000)))).toEqual([
-      3, 14,
-    ]);
+    expect(
+      listStopsKm(replayRide(loop, rotateTrack(loop, 0.5), createStopOptions(4000, 13_000))),
+    ).toEqual([3, 14]);
   });
 
   test('a stop on a detour counts where the ride left the route', () => {
     const ride = line.toSpliced(161, 0, ...shiftTrackEast(line.slice(160, 161), 600));
-    expect(listStopsKm(replayRide(line, ride, stopAt(8600)))).toEqual([8]);
+    expect(listStopsKm(replayRide(line, ride, createStopOptions(8600)))).toEqual([8]);
   });
 
   test('stops before joining the route and after finishing it are left out', () => {
-    expect(listStopsKm(replayRide(line.slice(20, 381), line, stopAt(500, 6000, 19_500)))).toEqual([
-      5,
-    ]);
+    expect(
+      listStopsKm(replayRide(line.slice(20, 381), line, createStopOptions(500, 6000, 19_500))),
+    ).toEqual([5]);
   });
 });

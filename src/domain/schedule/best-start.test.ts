@@ -1,10 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 
 import { selectBestRide, selectChips } from './best-start';
 import { DEFAULT_RIDING_HOURS } from './riding-hours';
 import type { StartSummary } from '../verdict/verdict';
 
-const HOUR = 3_600_000;
 /** Noon on a Tuesday. */
 const now = Date.parse('2027-06-15T12:00+09:00');
 const anyTime = { now, ridingHours: DEFAULT_RIDING_HOURS };
@@ -14,10 +14,10 @@ const evenings = {
 };
 
 function createStart(hoursFromNow: number, score: number, overrides?: Partial<StartSummary>) {
-  const startAt = now + hoursFromNow * HOUR;
+  const startAt = now + hoursFromNow * millisecondsInHour;
   return {
     startAt,
-    finishAt: startAt + HOUR,
+    finishAt: startAt + millisecondsInHour,
     score,
     band: 'good',
     flags: [],

@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { getInstant, getLocalTime } from './local-time';
 
 function parseLocalTime(text: string) {
-  const minutes = Date.parse(`${text.replace(' ', 'T')}Z`) / 60_000;
+  const minutes = Date.parse(`${text.replace(' ', 'T')}Z`) / millisecondsInMinute;
   return { epochDay: Math.floor(minutes / 1440), minuteOfDay: Math.floor(minutes % 1440) };
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { DEFAULT_RIDING_HOURS, isWithinRidingHours, type RidingHours } from './riding-hours';
@@ -11,7 +12,7 @@ const RIDING_HOURS: RidingHours = {
 
 function isRideAllowed(start: string, hours: number, ridingHours = RIDING_HOURS) {
   const startAt = Date.parse(`${start}-07:00`);
-  const ride = { startAt, finishAt: startAt + hours * 3_600_000 };
+  const ride = { startAt, finishAt: startAt + hours * millisecondsInHour };
   return isWithinRidingHours(ride, ridingHours, 'America/Los_Angeles');
 }
 

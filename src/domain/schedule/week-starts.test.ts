@@ -1,10 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { getDefaultStart, listWeekDays } from './week-starts';
 
 const listHoursFrom = (first: string) =>
-  range(17).map((hour) => Date.parse(first) + hour * 3_600_000);
+  range(17).map((hour) => Date.parse(first) + hour * millisecondsInHour);
 
 test("a week is seven days of starts from 05:00 to 21:00, from today in the route's zone", () => {
   const days = listWeekDays(Date.parse('2027-06-15T20:00Z'), 'Pacific/Auckland');

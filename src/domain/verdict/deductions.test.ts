@@ -1,11 +1,9 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 
 import { evaluateScenario, type RideScenario, SUMMER_MORNING } from '@dev/fixtures/ride-scenario';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateGeometry, generateNorthAndBack } from '@dev/fixtures/tracks';
 
-import { appendReturnLeg } from '../route/route-direction';
-
-const HOUR = 3_600_000;
 const MIDNIGHT = Date.parse('2027-06-15T00:00+02:00');
 const toForecastWindMs = (riderHeightKmh: number) => riderHeightKmh / 3.6 / 0.7624;
 
@@ -38,7 +36,7 @@ test.each([
 });
 
 test('a tailwind home does not cancel the headwind out, and both weigh by distance', () => {
-  const geometry = appendReturnLeg(generateGeometry({ distanceM: 10_000 }));
+  const geometry = generateNorthAndBack(10_000);
   expect(getPoints({ geometry, weather: { windMs: toForecastWindMs(20) } })).toEqual({ wind: 15 });
 });
 
@@ -64,7 +62,8 @@ test('weather during a stop removes nothing', () => {
   const departure = { kind: 'duration', durationS: 4 * 3600 } as const;
   const points = getPoints({
     plannedStops: [{ id: 'lunch', location: { kind: 'turn' }, departure }],
-    weather: (_, time) => (time === SUMMER_MORNING + 2 * HOUR ? { precipMm: 9, gustMs: 25 } : {}),
+    weather: (_, time) =>
+      time === SUMMER_MORNING + 2 * millisecondsInHour ? { precipMm: 9, gustMs: 25 } : {},
   });
   expect(points).toEqual({});
 });
@@ -84,7 +83,7 @@ describe('darkness', () => {
   test('removes nothing while the rider sleeps through it', () => {
     const departure = { kind: 'clock-time', minuteOfDay: 6 * 60 } as const;
     const points = getPoints({
-      startAt: MIDNIGHT - 4 * HOUR,
+      startAt: MIDNIGHT - 4 * millisecondsInHour,
       plannedStops: [{ id: 'sleep', location: { kind: 'turn' }, departure }],
     });
     expect(points).toEqual({});

@@ -2,12 +2,11 @@ import { expect, test } from 'vitest';
 
 import { createRideConditions } from '@dev/fixtures/ride-conditions';
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import { measureStretchWind } from './stretch-wind';
-import { appendReturnLeg } from '../route/route-direction';
 
-const geometry = appendReturnLeg(generateGeometry({ distanceM: 10_000 }));
+const geometry = generateNorthAndBack(10_000);
 
 /** Each part has a wind exactly along the road. */
 function measureParts(...parts: [lengthKm: number, tailwindMs: number][]) {

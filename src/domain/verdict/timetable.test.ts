@@ -2,10 +2,9 @@ import { expect, test } from 'vitest';
 
 import { createPolygonGeometry } from '@dev/fixtures/polygon-geometry';
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import { buildTimetable } from './timetable';
-import { appendReturnLeg } from '../route/route-direction';
 
 const parseUtcTime = (clockTime: string) => Date.parse(`2027-06-15T${clockTime}Z`);
 const matchEvent = (clockTime: string, tempC: number) => ({
@@ -16,7 +15,7 @@ const matchEvent = (clockTime: string, tempC: number) => ({
 test('a commute lists its start, its arrival and departure at work, and its finish', () => {
   const departure = { kind: 'clock-time', minuteOfDay: 17 * 60 } as const;
   const evaluation = evaluateScenario({
-    geometry: appendReturnLeg(generateGeometry({ distanceM: 18_000 })),
+    geometry: generateNorthAndBack(18_000),
     startAt: parseUtcTime('06:00'),
     plannedStops: [{ id: 'work', location: { kind: 'turn' }, departure }],
     weather: (_, time) => ({ tempC: new Date(time).getUTCHours() }),

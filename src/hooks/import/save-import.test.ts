@@ -21,7 +21,7 @@ test('a ride that is imported twice is stored once', async () => {
   expect(await storage.rides.listRecords()).toHaveLength(1);
 });
 
-test('a ride that cannot be written takes its new route with it', async () => {
+test('a failed write of the ride rolls back its new route', async () => {
   const storage = createMemoryStorage({ clock });
   vi.spyOn(storage.rides, 'addRide').mockRejectedValue(new Error('disk full'));
 

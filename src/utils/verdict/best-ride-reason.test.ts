@@ -1,13 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { appendReturnLeg } from '@/domain/route/route-direction';
 import { METRIC_UNITS } from '@/domain/units/units';
 import { evaluateScenario } from '@dev/fixtures/ride-scenario';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import { describeBestRideReason } from './best-ride-reason';
 
-const geometry = appendReturnLeg(generateGeometry({ distanceM: 10_000 }));
+const geometry = generateNorthAndBack(10_000);
 
 test.each([
   ['Dry, feels like 16°C, hardly any wind', {}],

@@ -6,13 +6,13 @@ import { METRIC_UNITS, US_UNITS } from '@/domain/units/units';
 import { createPolygonGeometry } from '@dev/fixtures/polygon-geometry';
 import { evaluateScenario, type RideScenario } from '@dev/fixtures/ride-scenario';
 import { rideScenarioArbitrary } from '@dev/fixtures/ride-scenario-arbitrary';
-import { generateGeometry } from '@dev/fixtures/tracks';
+import { generateGeometry, generateNorthAndBack } from '@dev/fixtures/tracks';
 
 import { describeFeel } from './feel-sentence';
 
 type Example = [expected: string, weather: RideScenario['weather']];
 
-const northAndBack = appendReturnLeg(generateGeometry({ distanceM: 13_500 }));
+const northAndBack = generateNorthAndBack(13_500);
 const createWind = (riderHeightKmh: number, windDirDeg: number) => ({
   windMs: riderHeightKmh / 3.6 / 0.7624,
   windDirDeg,

@@ -37,7 +37,7 @@ test('course points are cues, not track points', () => {
   expect(parseTcx(`<Course><CoursePoint>${POSITION}</CoursePoint></Course>`).points).toEqual([]);
 });
 
-test('a point without a position is skipped, and lends nothing to the next', () => {
+test('a point without a position is skipped, and its values do not carry over to the next', () => {
   const content = `<Trackpoint><AltitudeMeters>7</AltitudeMeters></Trackpoint><Trackpoint>${POSITION}</Trackpoint>`;
 
   expect(parseTcx(content).points).toEqual([{ lat: 52, lon: 5, elevationM: null, time: null }]);

@@ -30,7 +30,7 @@ test('concurrent requests share one refresh', async () => {
   expect(harness.countRequests('/oauth/token')).toBe(1);
 });
 
-test('concurrent 401 responses are cured by one refresh', async () => {
+test('concurrent 401 responses cause one refresh', async () => {
   const harness = await startSyncedHarness('activity', { routes: createRoutes(12) });
   const [grant] = harness.fake.authorization.grants;
   grant.expiresAt = 0;
@@ -73,7 +73,7 @@ test.each(['activity', 'planner'] as const)('a revoked grant expires source %s',
   expect(await connection.readConnection()).toMatchObject({ status: 'expired' });
 });
 
-test('a 401 that a refresh does not cure expires the connection', async () => {
+test('a 401 that persists after a refresh expires the connection', async () => {
   const harness = await startSyncedHarness('activity', { routes: createRoutes(11) });
   harness.fake.interceptRequest = (url) => (url.startsWith('/api/') ? 401 : undefined);
 
