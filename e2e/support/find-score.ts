@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen } from '@testing-library/react-native';
 
 /** Waits for a verdict that has `score`, or any score without that argument. */
 export function findScore(score?: number) {
