@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { getDefaultNormalizer, screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 function getTextContent(node: ReactTestInstance | string): string {
@@ -25,5 +25,6 @@ export function listScreenTexts(): string[] {
       node.props['aria-valuetext'] ?? node.props.accessibilityValue?.text,
       node.props.accessibilityHint,
     ])
-    .filter((text) => typeof text === 'string');
+    .filter((text) => typeof text === 'string')
+    .map(getDefaultNormalizer());
 }

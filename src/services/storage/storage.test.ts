@@ -15,10 +15,10 @@ const expiresAt = STORED_AT + millisecondsInWeek;
 
 describe('expiry', () => {
   test('an expired route is not returned before the purge', async () => {
-    const { storage, advanceClock } = createTestStorage();
+    const { storage, clock } = createTestStorage();
     const { id } = await addPlatformRoute(storage, 'activity', { expiresAt });
 
-    advanceClock(millisecondsInWeek);
+    clock.advanceBy(millisecondsInWeek);
 
     expect(await storage.routes.listRecords()).toEqual([]);
     expect(await storage.routes.getRecord(id)).toBeNull();
@@ -27,10 +27,10 @@ describe('expiry', () => {
   });
 
   test('the purge deletes an expired route with its files and keeps the others', async () => {
-    const { storage, keyValueStore, fileStore, advanceClock } = createTestStorage();
+    const { storage, keyValueStore, fileStore, clock } = createTestStorage();
     const { id } = await addFileRoute(storage);
     await addPlatformRoute(storage, 'activity', { expiresAt });
-    advanceClock(millisecondsInWeek);
+    clock.advanceBy(millisecondsInWeek);
 
     await storage.purgeExpired();
 
@@ -43,9 +43,9 @@ describe('expiry', () => {
     [13, 2],
     [15, 1],
   ])('after %i days the purge leaves %i of a track and a forecast', async (dayCount, fileCount) => {
-    const { storage, fileStore, advanceClock, restartStorage } = createTestStorage();
+    const { storage, fileStore, clock, restartStorage } = createTestStorage();
     const { id } = await addFileRoute(storage);
-    advanceClock(dayCount * millisecondsInDay);
+    clock.advanceBy(dayCount * millisecondsInDay);
 
     await restartStorage().purgeExpired();
 
@@ -54,10 +54,10 @@ describe('expiry', () => {
   });
 
   test('a sync renews a record but not its track', async () => {
-    const { storage, fileStore, advanceClock } = createTestStorage();
+    const { storage, fileStore, clock } = createTestStorage();
     await addPlatformRoute(storage, 'activity', { expiresAt });
     await addRouteSummary(storage, 'activity', { expiresAt: expiresAt + millisecondsInDay });
-    advanceClock(millisecondsInWeek);
+    clock.advanceBy(millisecondsInWeek);
 
     await storage.purgeExpired();
 
