@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import type { Route } from '@/domain/library/route';
@@ -14,7 +14,6 @@ import { Button } from '../ui/button';
 import { useHasLargeText } from '../ui/use-has-large-text';
 
 export function DetailSections({ route, detail }: { route: Route; detail: RouteDetail }) {
-  const router = useRouter();
   const params = { id: route.id, start: detail.verdict.startAt };
   const buttonClassName = useHasLargeText() ? 'grow' : 'flex-1';
   return (

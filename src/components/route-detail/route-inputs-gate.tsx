@@ -1,4 +1,4 @@
-import { Stack, useRouter } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { type ReadyRouteInputs, useRouteInputs } from '@/hooks/routes/use-route-inputs';
@@ -11,7 +11,6 @@ import { Screen } from '../ui/screen';
 import { useTheme } from '../ui/use-theme';
 
 function RouteNotFound() {
-  const router = useRouter();
   const { colors } = useTheme();
   return (
     <EmptyState

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import { PlatformError } from '@/domain/connection/platform-error';
 import type { Route } from '@/domain/library/route';
@@ -27,7 +27,6 @@ interface RouteLoadErrorProps {
 }
 
 export function RouteLoadError({ route, error, retry }: RouteLoadErrorProps) {
-  const router = useRouter();
   const message = describeError(error, route, useUnits());
   return (
     <EmptyState icon="warning" title="Couldn’t open this route" message={message}>

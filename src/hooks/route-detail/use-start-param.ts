@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { parseStartParam } from '@/domain/route-detail/parse-start-param';
 import { getDefaultStart } from '@/domain/schedule/week-starts';
@@ -8,7 +8,6 @@ import { useNow } from '../use-now';
 /** The start in the screen's `start` URL parameter, or else the next full hour in `timeZone`. */
 export function useStartParam(timeZone: string) {
   const { start } = useLocalSearchParams();
-  const router = useRouter();
   const now = useNow();
   const chosenStartAt = parseStartParam(start);
   return {
